@@ -1,0 +1,46 @@
+export const lightColors = {
+  background: '#FBF7F1',
+  surface: '#FFFFFF',
+  surfaceMuted: '#F3ECE2',
+  border: '#E7DED2',
+  textPrimary: '#221813',
+  textSecondary: '#6B5E55',
+  primary: '#B5481F',
+  onPrimary: '#FFFFFF',
+  primarySubtle: '#FDEDE3',
+  success: '#476A39',
+  successSubtle: '#EAF2E4',
+  warning: '#825A00',
+  warningSubtle: '#FCF1D4',
+  warningFill: '#A97808',
+  danger: '#B3261E',
+  plate: '#FFFFFF',
+  plateRim: '#E7DED2',
+  onPlate: '#B5481F',
+  scrim: '#17120F8C',
+};
+
+export type ColorToken = keyof typeof lightColors;
+export type Palette = Record<ColorToken, string>;
+
+export const darkColors: Palette = {
+  background: '#17120F',
+  surface: '#241D19',
+  surfaceMuted: '#312823',
+  border: '#3D332C',
+  textPrimary: '#F7F0E8',
+  textSecondary: '#BBADA2',
+  primary: '#F29066',
+  onPrimary: '#2A1206',
+  primarySubtle: '#3C2419',
+  success: '#A3C78F',
+  successSubtle: '#26311F',
+  warning: '#EBC463',
+  warningSubtle: '#382D12',
+  warningFill: '#EBC463',
+  danger: '#FF9C92',
+  plate: '#EFE6DA',
+  plateRim: '#D8CBBA',
+  onPlate: '#9C3D19',
+  scrim: '#000000A6',
+};
