@@ -1,11 +1,11 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { getDefaultConfig } = require('@react-native/metro-config');
+const { withNativeWind } = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  configPath: './tailwind.config.ts',
+  // NativeWind defaults to 14, which would shrink every spacing class.
+  inlineRem: 16,
+  // tsconfig.json already lists NativeWind's types.
+  disableTypeScriptGeneration: true,
+});
