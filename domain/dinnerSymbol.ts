@@ -1,0 +1,3 @@
+export function getDinnerSymbol(name: string): string {
+  return (Array.from(name)[0] ?? '').toUpperCase();
+}

@@ -1,0 +1,86 @@
+import type { HouseholdChange } from './change';
+import { getWeekday } from './dates';
+import { findFixedDinner } from './dinnerLookup';
+import {
+  createDraftState,
+  getUseCount,
+  listDinnersForNight,
+  pickDinner,
+} from './draftState';
+import { listNights, type Night } from './nights';
+import { createPlan } from './planning';
+import type { Dinner, Household, LocalDate, WriteContext } from './types';
+
+export interface DraftResult {
+  /** Null when no night could be filled. */
+  change: HouseholdChange | null;
+  plannedCount: number;
+  unfilledNights: Night[];
+}
+
+/** Splits `nights` into groups of `groupSize` and puts each group's busy nights first. */
+function orderForFilling(nights: readonly Night[], groupSize: number): Night[] {
+  const orderedNights: Night[] = [];
+  for (let start = 0; start < nights.length; start += groupSize) {
+    const group = nights.slice(start, start + groupSize);
+    orderedNights.push(
+      ...group.filter(night => night.isBusy),
+      ...group.filter(night => !night.isBusy),
+    );
+  }
+  return orderedNights;
+}
+
+/** Fills the open nights among the seven from `weekStart`. See docs/rotation-rules.md. */
+export function buildDraft(
+  household: Household,
+  weekStart: LocalDate,
+  context: WriteContext,
+): DraftResult {
+  const week = listNights(household, weekStart);
+  const openNights = week.filter(night => night.state === 'open');
+  const picks = new Map<LocalDate, Dinner>();
+
+  for (const { date } of openNights) {
+    const fixedDinner = findFixedDinner(household.dinners, getWeekday(date));
+    if (fixedDinner) {
+      picks.set(date, fixedDinner);
+    }
+  }
+
+  const state = createDraftState(household, week);
+  const remainingNights = openNights.filter(night => !picks.has(night.date));
+  const isUnused = (dinner: Dinner) => getUseCount(state, dinner) === 0;
+  const canRepeatInDraft = state.pool.length < remainingNights.length;
+  const canRepeatInWeek =
+    state.pool.filter(isUnused).length < remainingNights.length;
+  const draftedDinners = new Set<Dinner>();
+
+  for (const night of orderForFilling(
+    remainingNights,
+    Math.max(1, state.pool.length),
+  )) {
+    const candidates = listDinnersForNight(state, night).filter(
+      dinner =>
+        (canRepeatInDraft || !draftedDinners.has(dinner)) &&
+        (canRepeatInWeek || isUnused(dinner)),
+    );
+    const dinner = pickDinner(state, candidates, night.date);
+    if (dinner) {
+      picks.set(night.date, dinner);
+      draftedDinners.add(dinner);
+    }
+  }
+
+  const plans = [...picks].map(([date, dinner]) =>
+    createPlan(household, date, { kind: 'dinner', dinner }, 'draft', context),
+  );
+  return {
+    change:
+      plans.length > 0
+        ? { plans: { save: plans }, cycleServed: [...state.cycleServed] }
+        : null,
+    plannedCount: plans.length,
+    unfilledNights: openNights.filter(night => !picks.has(night.date)),
+  };
+}

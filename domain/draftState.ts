@@ -1,0 +1,134 @@
+import { DAYS_PER_WEEK, countDaysBetween } from './dates';
+import { listActiveDinners } from './dinnerLookup';
+import { NEVER, indexLatestLogDates } from './freshness';
+import { getDinner, listPendingPlans, type Night } from './nights';
+import { rankDinners } from './ranking';
+import type { Dinner, Household, LocalDate, RotationMode } from './types';
+
+/** The working state of one draft. `pickDinner` updates it in place. */
+export interface DraftState {
+  mode: RotationMode;
+  /** The active dinners that have no fixed weekday, in name order. */
+  pool: readonly Dinner[];
+  cycleServed: Set<string>;
+  /** By dinner id: the nights among the seven that hold it. */
+  useCounts: Map<string, number>;
+  /** By dinner id: the dates of its latest log and of its pending plans. */
+  servingDates: Map<string | null, LocalDate[]>;
+}
+
+function addServingDate(
+  state: DraftState,
+  dinnerId: string | null,
+  date: LocalDate,
+): void {
+  state.servingDates.set(dinnerId, [
+    ...(state.servingDates.get(dinnerId) ?? []),
+    date,
+  ]);
+}
+
+export function getUseCount(state: DraftState, dinner: Dinner): number {
+  return state.useCounts.get(dinner.id) ?? 0;
+}
+
+export function createDraftState(
+  household: Household,
+  week: readonly Night[],
+): DraftState {
+  const state: DraftState = {
+    mode: household.settings.rotationMode,
+    pool: listActiveDinners(household.dinners).filter(
+      dinner => dinner.fixedWeekday === null,
+    ),
+    cycleServed: new Set(household.cycleServed),
+    useCounts: new Map(),
+    servingDates: new Map(),
+  };
+  indexLatestLogDates(household.logs).forEach((date, dinnerId) =>
+    addServingDate(state, dinnerId, date),
+  );
+  for (const plan of listPendingPlans(household.plans)) {
+    addServingDate(state, plan.dinnerId, plan.date);
+  }
+  for (const dinner of week.flatMap(night => getDinner(night.meal) ?? [])) {
+    state.useCounts.set(dinner.id, getUseCount(state, dinner) + 1);
+  }
+  return state;
+}
+
+function getGapDays(
+  state: DraftState,
+  dinner: Dinner,
+  date: LocalDate,
+): number {
+  let gapDays = NEVER;
+  for (const servingDate of state.servingDates.get(dinner.id) ?? []) {
+    gapDays = Math.min(gapDays, Math.abs(countDaysBetween(servingDate, date)));
+  }
+  return gapDays;
+}
+
+export function listDinnersForNight(
+  state: DraftState,
+  night: Night,
+): readonly Dinner[] {
+  return night.isBusy
+    ? state.pool.filter(dinner => dinner.effort === 'quick')
+    : state.pool;
+}
+
+/** Narrows `dinners` to those that match, unless none does. */
+export function applyPreference(
+  dinners: readonly Dinner[],
+  isPreferred: (dinner: Dinner) => boolean,
+): readonly Dinner[] {
+  const preferredDinners = dinners.filter(isPreferred);
+  return preferredDinners.length > 0 ? preferredDinners : dinners;
+}
+
+/** Picks one of `candidates` for `date` and records it. Undefined when there are none. */
+export function pickDinner(
+  state: DraftState,
+  candidates: readonly Dinner[],
+  date: LocalDate,
+): Dinner | undefined {
+  if (candidates.length === 0) {
+    return undefined;
+  }
+  const gapDaysByDinner = new Map(
+    candidates.map(dinner => [dinner, getGapDays(state, dinner, date)]),
+  );
+  const getGap = (dinner: Dinner) => gapDaysByDinner.get(dinner) ?? NEVER;
+
+  let dinners = applyPreference(candidates, dinner => getGap(dinner) > 1);
+  const lowestUseCount = dinners.reduce(
+    (lowest, dinner) => Math.min(lowest, getUseCount(state, dinner)),
+    Infinity,
+  );
+  dinners = dinners.filter(
+    dinner => getUseCount(state, dinner) === lowestUseCount,
+  );
+
+  if (state.mode === 'favourites') {
+    dinners = applyPreference(
+      dinners,
+      dinner => getGap(dinner) >= DAYS_PER_WEEK,
+    );
+  } else {
+    if (dinners.every(dinner => state.cycleServed.has(dinner.id))) {
+      state.cycleServed.clear();
+    }
+    dinners = dinners.filter(dinner => !state.cycleServed.has(dinner.id));
+  }
+
+  const [pick] = rankDinners(dinners, state.mode, getGap);
+  if (pick) {
+    state.useCounts.set(pick.id, getUseCount(state, pick) + 1);
+    addServingDate(state, pick.id, date);
+    if (state.mode === 'equal') {
+      state.cycleServed.add(pick.id);
+    }
+  }
+  return pick;
+}

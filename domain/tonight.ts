@@ -1,0 +1,47 @@
+import { getWeekday } from './dates';
+import { findFixedDinner, listActiveDinners } from './dinnerLookup';
+import { getDaysSince } from './freshness';
+import { getDinner, getNight, type Night } from './nights';
+import { rankDinners } from './ranking';
+import type { Household, LocalDate, Meal } from './types';
+
+export interface Tonight {
+  night: Night;
+  /** In the order that "Another idea" offers them. Empty once the night is logged. */
+  candidates: Meal[];
+  /** True on a busy night when no active dinner is quick. */
+  hasNoQuickDinners: boolean;
+}
+
+export function getTonight(household: Household, date: LocalDate): Tonight {
+  const night = getNight(household, date);
+  if (night.state === 'logged') {
+    return { night, candidates: [], hasNoQuickDinners: false };
+  }
+
+  const activeDinners = listActiveDinners(household.dinners);
+  const quickDinners = activeDinners.filter(
+    dinner => dinner.effort === 'quick',
+  );
+  const rankedDinners = rankDinners(
+    night.isBusy && quickDinners.length > 0 ? quickDinners : activeDinners,
+    household.settings.rotationMode,
+    dinner => getDaysSince(household.logs, dinner, date),
+  );
+
+  const fixedDinner = findFixedDinner(household.dinners, getWeekday(date));
+  const plannedDinner = getDinner(night.meal);
+  const suggestions = [
+    ...new Set(fixedDinner ? [fixedDinner, ...rankedDinners] : rankedDinners),
+  ]
+    .filter(dinner => dinner !== plannedDinner)
+    .map((dinner): Meal => ({ kind: 'dinner', dinner }));
+
+  return {
+    night,
+    candidates:
+      night.state === 'planned' ? [night.meal, ...suggestions] : suggestions,
+    hasNoQuickDinners:
+      night.isBusy && activeDinners.length > 0 && quickDinners.length === 0,
+  };
+}
