@@ -1,0 +1,46 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- Also the gallery preview. buildTonightViews replaces the sample text. -->
+<LinearLayout xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@android:id/background"
+    style="@style/WidgetRoot"
+    android:baselineAligned="false"
+    android:gravity="center_vertical"
+    android:orientation="horizontal">
+    <LinearLayout
+        android:layout_width="0dp"
+        android:layout_height="wrap_content"
+        android:layout_weight="1"
+        android:orientation="vertical">
+        <TextView
+            style="@style/WidgetText.Overline"
+            android:drawablePadding="6dp"
+            android:drawableStart="@drawable/widget_utensils"
+            android:text="@string/widget_tonight_heading" />
+        <TextView
+            android:id="@+id/title"
+            style="@style/WidgetText.Title"
+            android:text="@string/preview_title" />
+        <TextView
+            android:id="@+id/detail"
+            style="@style/WidgetText.Detail"
+            android:text="@string/preview_detail" />
+        <TextView
+            android:id="@+id/detail_had"
+            style="@style/WidgetText.Detail.Had"
+            android:visibility="gone" />
+    </LinearLayout>
+    <TextView
+        android:id="@+id/symbol"
+        style="@style/WidgetText.Symbol"
+        android:layout_width="56dp"
+        android:layout_height="56dp"
+        android:gravity="center"
+        android:text="@string/preview_symbol" />
+    <ImageView
+        android:id="@+id/mark"
+        android:layout_width="44dp"
+        android:layout_height="44dp"
+        android:visibility="gone"
+        android:importantForAccessibility="no"
+        android:src="@drawable/widget_mark" />
+</LinearLayout>
