@@ -1,3 +1,4 @@
+import { compareByDate, compareById } from '../domain/sortedRows';
 import type {
   Dinner,
   Household,
@@ -39,11 +40,11 @@ export function readHousehold(connection: DatabaseConnection): Household {
   const dinners = selectRows<Dinner>(
     connection,
     `SELECT id, name, effort, frequencyDays, notes, archived, fixedWeekday, createdAt, updatedAt
-     FROM Dinner ORDER BY id`,
+     FROM Dinner`,
   );
   const logs = selectRows<MealLog>(
     connection,
-    'SELECT id, date, kind, dinnerId, approximate, createdAt FROM MealLog ORDER BY date, id',
+    'SELECT id, date, kind, dinnerId, approximate, createdAt FROM MealLog',
   );
   const plans = selectRows<PlanEntry>(
     connection,
@@ -61,11 +62,13 @@ export function readHousehold(connection: DatabaseConnection): Household {
   );
 
   return {
-    dinners: dinners.map(dinner => ({
-      ...dinner,
-      archived: dinner.archived === 1,
-    })),
-    logs: logs.map(log => ({ ...log, approximate: log.approximate === 1 })),
+    // Sorted here because SQLite orders ids by UTF-8 bytes, and the store by UTF-16 units.
+    dinners: dinners
+      .map(dinner => ({ ...dinner, archived: dinner.archived === 1 }))
+      .sort(compareById),
+    logs: logs
+      .map(log => ({ ...log, approximate: log.approximate === 1 }))
+      .sort(compareByDate),
     plans,
     cycleServed: JSON.parse(rotation.cycleServed),
     settings: {
