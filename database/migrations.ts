@@ -50,7 +50,7 @@ export const MIGRATIONS: readonly Migration[] = [
       rotationMode TEXT NOT NULL DEFAULT 'equal' CHECK (rotationMode IN ('equal', 'favourites')),
       reminderOn INTEGER NOT NULL DEFAULT 0 CHECK (reminderOn IN (0, 1)),
       reminderWeekday INTEGER NOT NULL DEFAULT 0 CHECK (reminderWeekday BETWEEN 0 AND 6),
-      reminderTime TEXT NOT NULL DEFAULT '17:00' CHECK (reminderTime GLOB '[0-2][0-9]:[0-5][0-9]'),
+      reminderTime TEXT NOT NULL DEFAULT '17:00' CHECK (reminderTime GLOB '[0-2][0-9]:[0-5][0-9]' AND reminderTime < '24:00'),
       notificationId TEXT,
       proActive INTEGER NOT NULL DEFAULT 0 CHECK (proActive IN (0, 1)),
       proCheckedAt TEXT,

@@ -5,7 +5,7 @@ export const MAX_YEAR = 2999;
 
 const DATE_PATTERN = /^(\d{4})-(\d\d)-(\d\d)$/;
 const TIMESTAMP_PATTERN =
-  /^(.{10})T((?:[01]\d|2[0-3]):\d\d(?::\d\d(?:\.\d{1,9})?)?)(Z|[+-]\d\d:\d\d)?$/;
+  /^(.{10})[T ]((?:[01]\d|2[0-3]):\d\d(?::\d\d(?:\.\d{1,9})?)?)(?:Z|([+-]\d\d):?(\d\d))?$/;
 
 /** True for a `YYYY-MM-DD` date that exists, from `MIN_YEAR` to `MAX_YEAR`. */
 export function isCalendarDate(text: string): boolean {
@@ -21,11 +21,12 @@ export function isCalendarDate(text: string): boolean {
  * offset is read as UTC. Returns null when `text` is not a valid instant.
  */
 export function normalizeTimestamp(text: string): Timestamp | null {
-  const [, date = '', time, offset = 'Z'] = TIMESTAMP_PATTERN.exec(text) ?? [];
+  const [, date = '', time, offsetHours = '+00', offsetMinutes = '00'] =
+    TIMESTAMP_PATTERN.exec(text) ?? [];
   if (!isCalendarDate(date)) {
     return null;
   }
-  const instant = new Date(`${date}T${time}${offset}`);
+  const instant = new Date(`${date}T${time}${offsetHours}:${offsetMinutes}`);
   const year = instant.getUTCFullYear();
   return year >= MIN_YEAR && year <= MAX_YEAR ? instant.toISOString() : null;
 }

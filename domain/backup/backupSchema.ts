@@ -157,7 +157,10 @@ const settingsSchema = v.object({
  */
 export const backupSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
-  version: v.literal(BACKUP_VERSION, 'isn’t one that Dinnerwheel writes'),
+  version: v.pipe(
+    v.number('isn’t a number'),
+    v.value(BACKUP_VERSION, 'isn’t one that Dinnerwheel writes'),
+  ),
   exportedAt: timestampSchema,
   dinners: createTableSchema(dinnerSchema, compareById),
   logs: createTableSchema(logSchema, compareByDate),

@@ -12,6 +12,9 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;
 
+/** A backup of `MAX_BACKUP_BYTES` has at most about 1.5 million. */
+const MAX_JSON_VALUE_COUNT = 2_000_000;
+
 function refuseFile(cause: string): BackupResult {
   return { isValid: false, cause };
 }
@@ -25,6 +28,19 @@ export function validateBackupSize(byteCount: number): BackupResult | null {
   return refuseFile(
     `The file is ${megabytes} MB. A backup can be up to ${MAX_BACKUP_MEGABYTES} MB.`,
   );
+}
+
+/**
+ * Estimates the number of values from the delimiters that precede them. Parsing
+ * 20 MB of empty arrays would allocate over 600 MB before the schema could refuse it.
+ */
+function hasTooManyValues(json: string): boolean {
+  const delimiterPattern = /[[{,]/g;
+  let valueCount = 0;
+  while (valueCount <= MAX_JSON_VALUE_COUNT && delimiterPattern.test(json)) {
+    valueCount += 1;
+  }
+  return valueCount > MAX_JSON_VALUE_COUNT;
 }
 
 function validateContent(content: unknown): BackupResult {
@@ -47,6 +63,9 @@ export function parseBackup(text: string | null): BackupResult {
   const json = text.trim();
   if (json === '') {
     return refuseFile('The file is empty.');
+  }
+  if (hasTooManyValues(json)) {
+    return refuseFile('The file has far more entries than a backup can hold.');
   }
   let content: unknown;
   try {
