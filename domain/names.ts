@@ -7,7 +7,10 @@ export function countCodePoints(text: string): number {
 
 /** Removes zero-width spaces and unpaired surrogates, which SQLite cannot store. */
 function removeInvisibleCharacters(text: string): string {
-  return text.replace(/[\u200B\u2060\p{Cs}]/gu, '');
+  // Tested per code point, because Babel's rewrite of \p{Cs} also consumes the preceding character.
+  return Array.from(text)
+    .filter(character => !/[\u200B\u2060\p{Cs}]/u.test(character))
+    .join('');
 }
 
 export function normalizeName(text: string): string {
@@ -29,10 +32,16 @@ export function normalizeNotes(text: string): string | null {
 
 /**
  * Two names are duplicates when their keys are equal. The round trip through
- * upper case also folds "ß" to "ss" and both Greek sigmas to one form.
+ * upper case also folds "ß" to "ss" and both Greek sigmas to one form. It turns
+ * Turkish "İ" into "i" plus a combining dot, and can decompose other letters.
  */
 export function getNameKey(name: string): string {
-  return normalizeName(name).toLowerCase().toUpperCase().toLowerCase();
+  return normalizeName(name)
+    .toLowerCase()
+    .toUpperCase()
+    .toLowerCase()
+    .replace(/i\u0307/g, 'i')
+    .normalize('NFC');
 }
 
 /** Letters that Unicode decomposition leaves distinct from what people type for them. */

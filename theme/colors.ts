@@ -17,6 +17,9 @@ export const lightColors = {
   plate: '#FFFFFF',
   plateRim: '#E7DED2',
   onPlate: '#B5481F',
+  wallpaperStart: '#B5481F',
+  wallpaperEnd: '#6B2610',
+  onWallpaper: '#FFFFFF',
   scrim: '#17120F8C',
 };
 
@@ -42,5 +45,8 @@ export const darkColors: Palette = {
   plate: '#EFE6DA',
   plateRim: '#D8CBBA',
   onPlate: '#9C3D19',
+  wallpaperStart: '#9C3D19',
+  wallpaperEnd: '#4A1A0B',
+  onWallpaper: '#FFFFFF',
   scrim: '#000000A6',
 };

@@ -1,0 +1,61 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import { getFreshness } from '../domain/freshness';
+import { formatDaysSince } from '../domain/labels';
+import type { MenuEntry } from '../domain/menu';
+import Badge, { type BadgeProps } from './Badge';
+import FreshnessBar from './FreshnessBar';
+import MealTile from './MealTile';
+import ThemedText from './ThemedText';
+import Touchable from './Touchable';
+
+const DUE_BADGE: BadgeProps = { label: 'Due', tone: 'primary' };
+
+function keepOnOneLine(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+interface DinnerRowProps
+  extends
+    MenuEntry,
+    Pick<
+      ComponentProps<typeof Touchable>,
+      'accessibilityActions' | 'onAccessibilityAction'
+    > {
+  onPress: () => void;
+  /** Replaces the "Due" badge. */
+  badge?: BadgeProps;
+}
+
+export default function DinnerRow({
+  dinner,
+  daysSince,
+  badge,
+  ...touchableProps
+}: DinnerRowProps) {
+  const freshness = getFreshness(dinner, daysSince);
+  const isDue = freshness.level === 'due' && !dinner.archived;
+  const shownBadge = badge ?? (isDue ? DUE_BADGE : undefined);
+  const daysText = formatDaysSince(daysSince);
+  return (
+    <Touchable
+      accessibilityLabel={[dinner.name, daysText, shownBadge?.label]
+        .filter(Boolean)
+        .join(', ')}
+      className="flex-row items-center gap-3 px-4 py-3.5"
+      {...touchableProps}
+    >
+      <MealTile meal={{ kind: 'dinner', dinner }} />
+      <View className="flex-1 gap-1.5">
+        <View className="min-h-6 flex-row items-center gap-2">
+          <ThemedText variant="rowTitle" className="flex-1">
+            {dinner.name}
+            <ThemedText color="textSecondary">{` ${keepOnOneLine(`· ${daysText}`)}`}</ThemedText>
+          </ThemedText>
+          {shownBadge && <Badge {...shownBadge} />}
+        </View>
+        {!dinner.archived && <FreshnessBar freshness={freshness} />}
+      </View>
+    </Touchable>
+  );
+}
