@@ -16,6 +16,11 @@ const sharedConfig = {
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
   ],
+  // Metro loads this module's source. Its prebuilt output has no compiled worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setupJest.js'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/browser/'],
