@@ -2,6 +2,7 @@ import type { HouseholdChange } from './change';
 import { getWeekday } from './dates';
 import { findFixedDinner } from './dinnerLookup';
 import {
+  applyPreference,
   createDraftState,
   getUseCount,
   listDinnersForNight,
@@ -31,6 +32,20 @@ function orderForFilling(nights: readonly Night[], groupSize: number): Night[] {
   return orderedNights;
 }
 
+/** Keeps the quick dinners out of `candidates` when `laterNights` need all of them. */
+function reserveQuickDinners(
+  candidates: readonly Dinner[],
+  laterNights: readonly Night[],
+): readonly Dinner[] {
+  const quickCount = candidates.filter(
+    dinner => dinner.effort === 'quick',
+  ).length;
+  const busyCount = laterNights.filter(night => night.isBusy).length;
+  return quickCount > busyCount
+    ? candidates
+    : applyPreference(candidates, dinner => dinner.effort !== 'quick');
+}
+
 /** Fills the open nights among the seven from `weekStart`. See docs/rotation-rules.md. */
 export function buildDraft(
   household: Household,
@@ -56,16 +71,25 @@ export function buildDraft(
     state.pool.filter(isUnused).length < remainingNights.length;
   const draftedDinners = new Set<Dinner>();
 
-  for (const night of orderForFilling(
-    remainingNights,
-    Math.max(1, state.pool.length),
-  )) {
+  // Filling a late busy night first would postpone a favourite that is due earlier.
+  const orderedNights =
+    state.mode === 'favourites'
+      ? remainingNights
+      : orderForFilling(remainingNights, Math.max(1, state.pool.length));
+
+  for (const [index, night] of orderedNights.entries()) {
     const candidates = listDinnersForNight(state, night).filter(
       dinner =>
         (canRepeatInDraft || !draftedDinners.has(dinner)) &&
         (canRepeatInWeek || isUnused(dinner)),
     );
-    const dinner = pickDinner(state, candidates, night.date);
+    const dinner = pickDinner(
+      state,
+      canRepeatInDraft
+        ? candidates
+        : reserveQuickDinners(candidates, orderedNights.slice(index + 1)),
+      night.date,
+    );
     if (dinner) {
       picks.set(night.date, dinner);
       draftedDinners.add(dinner);
