@@ -89,6 +89,18 @@ export function listUpcomingPlans(
   );
 }
 
+/** True when saving `form` would change nothing but `updatedAt`. */
+export function isDinnerUnchanged(
+  dinner: Dinner,
+  form: DinnerForm,
+  context: WriteContext,
+): boolean {
+  return Object.entries(readForm(form, context)).every(
+    ([key, value]) =>
+      key === 'updatedAt' || value === dinner[key as keyof Dinner],
+  );
+}
+
 /** `form` must be valid. */
 export function buildDinnerUpdate(
   household: Household,

@@ -2,6 +2,7 @@ import {
   buildDinnerCreation,
   buildDinnerDeletion,
   buildDinnerUpdate,
+  isDinnerUnchanged,
 } from '../domain/dinnerChanges';
 import type { DinnerForm } from '../domain/dinnerForm';
 import { findDinnerById, findDinnerByName } from '../domain/dinnerLookup';
@@ -64,6 +65,9 @@ export function updateDinner(
     const dinner = findDinnerById(household.dinners, dinnerId);
     if (!dinner) {
       return dispatch(addDinners([form]));
+    }
+    if (isDinnerUnchanged(dinner, form, context)) {
+      return true;
     }
     const verb = form.archived && !dinner.archived ? 'archived' : 'saved';
     return dispatch(

@@ -58,13 +58,16 @@ export function clearPlan(date: LocalDate): AppThunk {
 }
 
 export function draftWeek(weekStart: LocalDate): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
     const { household, context } = dispatch(getWriteInputs());
     const draft = buildDraft(household, weekStart, context);
+    const summary = describeDraft(draft);
+    // After a double tap the first tap's toast has these reasons and holds the undo.
+    const isAlreadyShown = getState().toast.content?.detail === summary.detail;
     if (draft.change) {
-      dispatch(commitChange(draft.change, describeDraft(draft)));
-    } else if (draft.unfilledNights.length > 0) {
-      dispatch(toastShown(describeDraft(draft)));
+      dispatch(commitChange(draft.change, summary));
+    } else if (draft.unfilledNights.length > 0 && !isAlreadyShown) {
+      dispatch(toastShown(summary));
     }
   };
 }
