@@ -19,7 +19,7 @@ function requestEntitlement(
   request: (billing: Billing) => Promise<Entitlement>,
 ): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, getState, { billing }) => {
-    const wasActive = getState().household.settings.proActive;
+    const previousSettings = getState().household.settings;
     let entitlement: Entitlement;
     try {
       entitlement = await request(billing);
@@ -27,7 +27,11 @@ function requestEntitlement(
       return getBillingFailure(error);
     }
     // A purchase that completed during this request is newer than its answer.
-    if (!wasActive && getState().household.settings.proActive) {
+    const { proActive, proCheckedAt } = getState().household.settings;
+    const isSuperseded =
+      !previousSettings.proActive ||
+      proCheckedAt !== previousSettings.proCheckedAt;
+    if (proActive && isSuperseded) {
       return 'active';
     }
     dispatch(saveEntitlement(entitlement));
