@@ -12,7 +12,7 @@ export const WEEKDAYS_FROM_MONDAY: readonly Weekday[] = [1, 2, 3, 4, 5, 6, 0];
 
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
-/** Days since 1970-01-01. Memoized because ranking calls it for every dinner. */
+/** Days since 1970-01-01. Memoized because every write looks up each dinner's latest date. */
 export const getDayNumber = weakMapMemoize(
   (date: LocalDate): number => dayjs.utc(date).valueOf() / MILLISECONDS_PER_DAY,
 );

@@ -1,8 +1,8 @@
-import { DAYS_PER_WEEK, countDaysBetween } from './dates';
+import { DAYS_PER_WEEK, getDayNumber } from './dates';
 import { listActiveDinners } from './dinnerLookup';
-import { NEVER, indexLatestLogDates } from './freshness';
+import { NEVER, indexLatestLogDays } from './freshness';
 import { getDinner, listPendingPlans, type Night } from './nights';
-import { rankDinners } from './ranking';
+import { rankTopDinner } from './ranking';
 import type { Dinner, Household, LocalDate, RotationMode } from './types';
 
 /** The working state of one draft. `pickDinner` updates it in place. */
@@ -13,19 +13,19 @@ export interface DraftState {
   cycleServed: Set<string>;
   /** By dinner id: the nights among the seven that hold it. */
   useCounts: Map<string, number>;
-  /** By dinner id: the dates of its latest log and of its pending plans. */
-  servingDates: Map<string | null, LocalDate[]>;
+  /** By dinner id: the day numbers of its latest log and of its pending plans. */
+  servingDays: Map<string | null, number[]>;
 }
 
-function addServingDate(
+function addServingDay(
   state: DraftState,
   dinnerId: string | null,
-  date: LocalDate,
+  dayNumber: number,
 ): void {
-  state.servingDates.set(dinnerId, [
-    ...(state.servingDates.get(dinnerId) ?? []),
-    date,
-  ]);
+  state.servingDays.set(
+    dinnerId,
+    (state.servingDays.get(dinnerId) ?? []).concat(dayNumber),
+  );
 }
 
 export function getUseCount(state: DraftState, dinner: Dinner): number {
@@ -43,13 +43,13 @@ export function createDraftState(
     ),
     cycleServed: new Set(household.cycleServed),
     useCounts: new Map(),
-    servingDates: new Map(),
+    servingDays: new Map(),
   };
-  indexLatestLogDates(household.logs).forEach((date, dinnerId) =>
-    addServingDate(state, dinnerId, date),
+  indexLatestLogDays(household.logs).forEach((dayNumber, dinnerId) =>
+    addServingDay(state, dinnerId, dayNumber),
   );
   for (const plan of listPendingPlans(household.plans)) {
-    addServingDate(state, plan.dinnerId, plan.date);
+    addServingDay(state, plan.dinnerId, getDayNumber(plan.date));
   }
   for (const dinner of week.flatMap(night => getDinner(night.meal) ?? [])) {
     state.useCounts.set(dinner.id, getUseCount(state, dinner) + 1);
@@ -60,13 +60,13 @@ export function createDraftState(
 function getGapDays(
   state: DraftState,
   dinner: Dinner,
-  date: LocalDate,
+  dayNumber: number,
 ): number {
-  let gapDays = NEVER;
-  for (const servingDate of state.servingDates.get(dinner.id) ?? []) {
-    gapDays = Math.min(gapDays, Math.abs(countDaysBetween(servingDate, date)));
-  }
-  return gapDays;
+  return (state.servingDays.get(dinner.id) ?? []).reduce(
+    (gapDays, servingDay) =>
+      Math.min(gapDays, Math.abs(dayNumber - servingDay)),
+    NEVER,
+  );
 }
 
 export function listDinnersForNight(
@@ -96,10 +96,8 @@ export function pickDinner(
   if (candidates.length === 0) {
     return undefined;
   }
-  const gapDaysByDinner = new Map(
-    candidates.map(dinner => [dinner, getGapDays(state, dinner, date)]),
-  );
-  const getGap = (dinner: Dinner) => gapDaysByDinner.get(dinner) ?? NEVER;
+  const dayNumber = getDayNumber(date);
+  const getGap = (dinner: Dinner) => getGapDays(state, dinner, dayNumber);
 
   let dinners = applyPreference(candidates, dinner => getGap(dinner) > 1);
   const lowestUseCount = dinners.reduce(
@@ -122,10 +120,10 @@ export function pickDinner(
     dinners = dinners.filter(dinner => !state.cycleServed.has(dinner.id));
   }
 
-  const [pick] = rankDinners(dinners, state.mode, getGap);
+  const [pick] = rankTopDinner(dinners, state.mode, getGap);
   if (pick) {
     state.useCounts.set(pick.id, getUseCount(state, pick) + 1);
-    addServingDate(state, pick.id, date);
+    addServingDay(state, pick.id, dayNumber);
     if (state.mode === 'equal') {
       state.cycleServed.add(pick.id);
     }

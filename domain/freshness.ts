@@ -1,5 +1,5 @@
 import { weakMapMemoize } from 'reselect';
-import { countDaysBetween } from './dates';
+import { getDayNumber } from './dates';
 import type { Dinner, LocalDate, MealLog } from './types';
 
 /** The days since a dinner that has no log. It outranks every real count. */
@@ -16,23 +16,37 @@ export interface Freshness {
   level: FreshnessLevel;
 }
 
-/** Maps each dinner id to the date of its latest log. `logs` is sorted by date. */
-export const indexLatestLogDates = weakMapMemoize(
-  (logs: readonly MealLog[]): ReadonlyMap<string | null, LocalDate> => {
-    const latestDates = new Map<string | null, LocalDate>();
-    logs.forEach(log => latestDates.set(log.dinnerId, log.date));
-    return latestDates;
+/** Maps each dinner id to the day number of its latest log. `logs` is sorted by date. */
+export const indexLatestLogDays = weakMapMemoize(
+  (logs: readonly MealLog[]): ReadonlyMap<string | null, number> => {
+    const latestDays = new Map<string | null, number>();
+    for (let index = logs.length - 1; index >= 0; index -= 1) {
+      const { dinnerId, date } = logs[index] as MealLog;
+      if (!latestDays.has(dinnerId)) {
+        latestDays.set(dinnerId, getDayNumber(date));
+      }
+    }
+    return latestDays;
   },
 );
 
 /** A log dated after `date`, which travel can cause, counts as 0 days. */
+export function createDaysSinceLookup(
+  logs: readonly MealLog[],
+  date: LocalDate,
+): (dinner: Dinner) => number {
+  const latestDays = indexLatestLogDays(logs);
+  const dayNumber = getDayNumber(date);
+  return dinner =>
+    Math.max(0, dayNumber - (latestDays.get(dinner.id) ?? -NEVER));
+}
+
 export function getDaysSince(
   logs: readonly MealLog[],
   dinner: Dinner,
   date: LocalDate,
 ): number {
-  const latestDate = indexLatestLogDates(logs).get(dinner.id);
-  return latestDate ? Math.max(0, countDaysBetween(latestDate, date)) : NEVER;
+  return createDaysSinceLookup(logs, date)(dinner);
 }
 
 export function getFreshness(dinner: Dinner, daysSince: number): Freshness {

@@ -3,7 +3,7 @@ import {
   listActiveDinners,
   listArchivedDinners,
 } from './dinnerLookup';
-import { getDaysSince } from './freshness';
+import { createDaysSinceLookup } from './freshness';
 import { getSearchKey } from './names';
 import { rankDinners } from './ranking';
 import type { Dinner, LocalDate, MealLog } from './types';
@@ -24,7 +24,7 @@ export function buildMenu(
   logs: readonly MealLog[],
   today: LocalDate,
 ): Menu {
-  const getDays = (dinner: Dinner) => getDaysSince(logs, dinner, today);
+  const getDays = createDaysSinceLookup(logs, today);
   const createEntry = (dinner: Dinner) => ({
     dinner,
     daysSince: getDays(dinner),

@@ -1,21 +1,30 @@
 import type { Dinner, RotationMode } from './types';
 
+type GetDays = (dinner: Dinner) => number;
+
+/** Days in `equal` mode, and days divided by `frequencyDays` in `favourites` mode. */
+function getScore(
+  dinner: Dinner,
+  mode: RotationMode,
+  getDays: GetDays,
+): number {
+  return getDays(dinner) / (mode === 'favourites' ? dinner.frequencyDays : 1);
+}
+
 /**
- * Orders `dinners` most overdue first: by days in `equal` mode, and by days
- * divided by `frequencyDays` in `favourites` mode. Ties keep the order of
- * `dinners`, which callers pass in name order.
+ * Orders `dinners` most overdue first. Ties keep the order of `dinners`, which
+ * callers pass in name order.
  */
 export function rankDinners(
   dinners: readonly Dinner[],
   mode: RotationMode,
-  getDays: (dinner: Dinner) => number,
+  getDays: GetDays,
 ): Dinner[] {
   return dinners
     .map((dinner, index) => ({
       dinner,
       index,
-      score:
-        getDays(dinner) / (mode === 'favourites' ? dinner.frequencyDays : 1),
+      score: getScore(dinner, mode, getDays),
     }))
     .sort((first, second) =>
       first.score === second.score
@@ -23,4 +32,17 @@ export function rankDinners(
         : second.score - first.score,
     )
     .map(entry => entry.dinner);
+}
+
+/** Returns at most the first dinner of `rankDinners`, without sorting the rest. */
+export function rankTopDinner(
+  dinners: readonly Dinner[],
+  mode: RotationMode,
+  getDays: GetDays,
+): Dinner[] {
+  const scores = dinners.map(dinner => getScore(dinner, mode, getDays));
+  const topIndex = scores.indexOf(
+    scores.reduce((top, score) => (score > top ? score : top), 0),
+  );
+  return dinners.slice(topIndex, topIndex + 1);
 }

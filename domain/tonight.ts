@@ -1,6 +1,6 @@
 import { getWeekday } from './dates';
 import { findFixedDinner, listActiveDinners } from './dinnerLookup';
-import { getDaysSince } from './freshness';
+import { createDaysSinceLookup } from './freshness';
 import { getDinner, getNight, type Night } from './nights';
 import { rankDinners } from './ranking';
 import type { Household, LocalDate, Meal } from './types';
@@ -13,7 +13,12 @@ export interface Tonight {
   hasNoQuickDinners: boolean;
 }
 
-export function getTonight(household: Household, date: LocalDate): Tonight {
+/** A caller that needs only the first candidate passes `rankTopDinner` as `rank`. */
+export function getTonight(
+  household: Household,
+  date: LocalDate,
+  rank = rankDinners,
+): Tonight {
   const night = getNight(household, date);
   if (night.state === 'logged') {
     return { night, candidates: [], hasNoQuickDinners: false };
@@ -23,10 +28,10 @@ export function getTonight(household: Household, date: LocalDate): Tonight {
   const quickDinners = activeDinners.filter(
     dinner => dinner.effort === 'quick',
   );
-  const rankedDinners = rankDinners(
+  const rankedDinners = rank(
     night.isBusy && quickDinners.length > 0 ? quickDinners : activeDinners,
     household.settings.rotationMode,
-    dinner => getDaysSince(household.logs, dinner, date),
+    createDaysSinceLookup(household.logs, date),
   );
 
   const fixedDinner = findFixedDinner(household.dinners, getWeekday(date));

@@ -3,6 +3,7 @@ import { getDinnerSymbol } from './dinnerSymbol';
 import { NEVER, getDaysSince } from './freshness';
 import { formatDaysSince, getMealName, getMealSummary } from './labels';
 import { getDinner } from './nights';
+import { rankTopDinner } from './ranking';
 import { getTonight } from './tonight';
 import type { Household, LocalDate, RecordedMeal } from './types';
 
@@ -62,7 +63,7 @@ function getEmptyDisplay(household: Household): WidgetDisplay {
 }
 
 function buildWidgetNight(household: Household, date: LocalDate): WidgetNight {
-  const { night, candidates } = getTonight(household, date);
+  const { night, candidates } = getTonight(household, date, rankTopDinner);
   const summary = getMealSummary(night.meal);
   // With an empty menu Tonight shows the first-run screen, whatever the night holds.
   const meal =
