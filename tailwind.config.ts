@@ -32,10 +32,11 @@ export default {
       label: 'PlusJakartaSans-SemiBold',
       body: 'PlusJakartaSans-Medium',
     },
+    // Fraunces needs a line height of 1.233 em, or the phones clip accents and descenders.
     fontSize: {
-      display: ['34px', '40px'],
-      title: ['30px', '36px'],
-      statistic: ['24px', '28px'],
+      display: ['34px', '42px'],
+      title: ['30px', '37px'],
+      statistic: ['24px', '30px'],
       heading: ['19px', '24px'],
       rowTitle: ['17px', '22px'],
       button: ['16px', '22px'],

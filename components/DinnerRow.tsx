@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getFreshness } from '../domain/freshness';
 import { formatDaysSince } from '../domain/labels';
 import type { MenuEntry } from '../domain/menu';
+import { useIsNarrow } from '../hooks/useLayoutMetrics';
 import Badge, { type BadgeProps } from './Badge';
 import FreshnessBar from './FreshnessBar';
 import MealTile from './MealTile';
@@ -36,6 +37,7 @@ export default function DinnerRow({
   const freshness = getFreshness(dinner, daysSince);
   const isDue = freshness.level === 'due' && !dinner.archived;
   const shownBadge = badge ?? (isDue ? DUE_BADGE : undefined);
+  const isStacked = useIsNarrow() && badge !== undefined;
   const daysText = formatDaysSince(daysSince);
   return (
     <Touchable
@@ -47,8 +49,17 @@ export default function DinnerRow({
     >
       <MealTile meal={{ kind: 'dinner', dinner }} />
       <View className="flex-1 gap-1.5">
-        <View className="min-h-6 flex-row items-center gap-2">
-          <ThemedText variant="rowTitle" className="flex-1">
+        <View
+          className={
+            isStacked
+              ? 'items-start gap-1'
+              : 'min-h-6 flex-row items-center gap-2'
+          }
+        >
+          <ThemedText
+            variant="rowTitle"
+            className={isStacked ? 'self-stretch' : 'flex-1'}
+          >
             {dinner.name}
             <ThemedText color="textSecondary">{` ${keepOnOneLine(`· ${daysText}`)}`}</ThemedText>
           </ThemedText>

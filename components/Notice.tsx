@@ -1,8 +1,8 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import Button from './Button';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
@@ -23,11 +23,7 @@ export default function Notice({
   link,
   isAnnounced,
 }: NoticeProps) {
-  useEffect(() => {
-    if (isAnnounced) {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [isAnnounced, title]);
+  useAnnouncement(isAnnounced ? title : null);
 
   return (
     <View

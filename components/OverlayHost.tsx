@@ -103,7 +103,7 @@ export default function OverlayHost({ children }: OverlayHostProps) {
           </SheetClosingContext>
         </View>
       )}
-      <Toast />
+      <Toast isCovered={dialog !== null} />
       {dialog && <Dialog {...dialog} onClose={overlays.closeDialog} />}
       <DoubleTapGuard />
     </OverlaysContext>

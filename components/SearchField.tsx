@@ -32,7 +32,7 @@ export default function SearchField({
         accessibilityLabel={LABEL}
         placeholder={LABEL}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.primary}
+
         value={query}
         onChangeText={onChangeQuery}
         autoCorrect={false}

@@ -9,7 +9,7 @@ import {
   useRef,
   type ReactNode,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useColors } from '../hooks/useColors';
 import { useEdgeSpacing } from '../hooks/useLayoutMetrics';
 import { useOverlays } from '../hooks/useOverlays';
@@ -22,14 +22,18 @@ export const SheetClosingContext = createContext(false);
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const TALL_SNAP_POINTS = ['84%'];
 
-const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: 28,
-    borderTopRightRadius: 28,
-    borderRadius: 0,
-  },
-  handle: { width: 40, height: 5 },
-});
+// The library's own background and handle are screen-reader stops that have no action.
+function Background() {
+  return <View className="absolute inset-0 rounded-t-hero bg-background" />;
+}
+
+function Handle() {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-[5px] w-10 rounded-full bg-border" />
+    </View>
+  );
+}
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const backgroundColor = useColors().scrim;
@@ -55,7 +59,6 @@ export default function SheetFrame({
   children,
   isTall = false,
 }: SheetFrameProps) {
-  const colors = useColors();
   const spacing = useEdgeSpacing();
   const { closeSheet } = useOverlays();
   const isClosing = useContext(SheetClosingContext);
@@ -82,11 +85,8 @@ export default function SheetFrame({
       keyboardBlurBehavior="restore"
       android_keyboardInputMode="adjustPan"
       backdropComponent={Backdrop}
-      backgroundStyle={[
-        styles.background,
-        { backgroundColor: colors.background },
-      ]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       {children}
     </BottomSheet>

@@ -1,11 +1,7 @@
 import clsx from 'clsx';
-import { useEffect, useState, type Ref } from 'react';
-import {
-  AccessibilityInfo,
-  TextInput,
-  View,
-  type TextInputProps,
-} from 'react-native';
+import { useState, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useColors } from '../hooks/useColors';
 import ThemedText from './ThemedText';
 
@@ -28,11 +24,7 @@ export default function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(error);
 
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View className="gap-1.5">
@@ -46,7 +38,7 @@ export default function TextField({
         <TextInput
           ref={inputRef}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
+
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}

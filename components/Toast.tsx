@@ -24,7 +24,12 @@ const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });
 
-export default function Toast() {
+interface ToastProps {
+  /** Hides the toast from screen readers while a dialog is above it. */
+  isCovered: boolean;
+}
+
+export default function Toast({ isCovered }: ToastProps) {
   const dispatch = useAppDispatch();
   const spacing = useEdgeSpacing();
   const { content, sequenceNumber } = useAppSelector(state => state.toast);
@@ -60,6 +65,7 @@ export default function Toast() {
         >
           <View
             accessibilityRole="alert"
+            aria-hidden={isCovered}
             className="flex-row rounded-tile bg-textPrimary"
             style={shadows.floating}
           >

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Icon from '../components/Icon';
 import ThemedText from '../components/ThemedText';
@@ -19,6 +19,9 @@ const TAB_ICONS = {
   Menu: BookOpen,
   Settings,
 };
+
+// VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const styles = StyleSheet.create({
   pill: { position: 'absolute', top: 0, bottom: 0 },
@@ -43,7 +46,7 @@ export default function TabBar({ state, navigation }: BottomTabBarProps) {
           { bottom: spacing.bottom, height: TAB_BAR_HEIGHT },
         ]}
       >
-        <View accessibilityRole="tablist" className="flex-1 flex-row">
+        <View accessibilityRole={TAB_LIST_ROLE} className="flex-1 flex-row">
           <Animated.View
             style={[
               styles.pill,

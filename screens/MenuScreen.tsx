@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import ActionSheet from '../components/ActionSheet';
 import IconButton from '../components/IconButton';
 import SearchField from '../components/SearchField';
@@ -63,6 +63,7 @@ export default function MenuScreen() {
                 variant="primary"
                 accessibilityLabel="Add a dinner"
                 onPress={() => {
+                  Keyboard.dismiss();
                   navigation.navigate('DinnerEditor', { initialName: query });
                   setQuery('');
                 }}

@@ -43,7 +43,7 @@ export default function NameField({
           inputRef={inputRef}
           accessibilityLabel="Name"
           placeholder="Dinner name"
-          autoFocus={isNewDinner}
+          autoFocus={isNewDinner && name === ''}
           returnKeyType="done"
           value={name}
           onChangeText={onChangeName}

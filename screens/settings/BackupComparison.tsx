@@ -9,6 +9,9 @@ const TABLES = [
   { key: 'plans', label: 'Plans' },
 ] as const;
 
+/** Larger text would break the words of three columns. */
+const MAX_FONT_SCALE = 1.3;
+
 type Tables = Pick<Household, (typeof TABLES)[number]['key']>;
 
 interface BackupComparisonProps {
@@ -26,6 +29,7 @@ export default function BackupComparison({
         <View className="flex-1" />
         {['Now', 'Backup'].map(heading => (
           <ThemedText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             key={heading}
             variant="overline"
             color="textSecondary"
@@ -42,11 +46,21 @@ export default function BackupComparison({
           accessibilityLabel={`${label}: ${current[key].length} now, ${backup[key].length} in the backup`}
           className="flex-row items-center px-4 py-2"
         >
-          <ThemedText className="flex-1">{label}</ThemedText>
-          <ThemedText color="textSecondary" className="flex-1 text-right">
+          <ThemedText maxFontSizeMultiplier={MAX_FONT_SCALE} className="flex-1">
+            {label}
+          </ThemedText>
+          <ThemedText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            color="textSecondary"
+            className="flex-1 text-right"
+          >
             {current[key].length}
           </ThemedText>
-          <ThemedText variant="button" className="flex-1 text-right">
+          <ThemedText
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            variant="button"
+            className="flex-1 text-right"
+          >
             {backup[key].length}
           </ThemedText>
         </View>

@@ -66,7 +66,7 @@ export default function TonightCard({
             <Plate meal={meal} size={isHorizontal ? 88 : 124} />
             <View
               accessible
-              accessibilityLiveRegion="polite"
+
               className={clsx(
                 'gap-1',
                 isHorizontal

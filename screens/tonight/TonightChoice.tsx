@@ -44,7 +44,7 @@ export default function TonightChoice({
   const logMeal = useLogMeal();
   const { openSheet } = useOverlays();
   const { candidate, showNextCandidate, showFirstCandidate } =
-    useCandidateCycle(tonight);
+    useCandidateCycle(candidates);
 
   function showAnotherIdea() {
     if (candidates.length > 1) {

@@ -5,6 +5,7 @@ import ListCard from '../../components/ListCard';
 import Section from '../../components/Section';
 import StackPage from '../../components/StackPage';
 import ThemedText from '../../components/ThemedText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { openUrl } from '../../store/linkThunks';
 import LegalLinks from './LegalLinks';
@@ -19,6 +20,8 @@ interface ProActiveProps {
 export default function ProActive({ isNewlyUnlocked }: ProActiveProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const title = isNewlyUnlocked ? 'Welcome to Pro' : 'You have Pro';
+  useAnnouncement(isNewlyUnlocked ? title : null);
 
   return (
     <StackPage
@@ -36,7 +39,7 @@ export default function ProActive({ isNewlyUnlocked }: ProActiveProps) {
       }
     >
       <UpgradeHero
-        title={isNewlyUnlocked ? 'Welcome to Pro' : 'You have Pro'}
+        title={title}
         message="Both widgets are unlocked. Thank you!"
       />
       <Section title="How to add a widget">

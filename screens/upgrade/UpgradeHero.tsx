@@ -23,7 +23,7 @@ export default function UpgradeHero({ title, message }: UpgradeHeroProps) {
     <>
       <View
         accessible
-        accessibilityLiveRegion="polite"
+
         className="-mt-1.5 gap-1"
       >
         <ThemedText variant="title" className="text-center">
