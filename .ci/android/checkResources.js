@@ -4,7 +4,8 @@ const path = require('node:path');
 const { readFiles } = require('./readFiles');
 
 const MAIN_DIRECTORY = 'android/app/src/main';
-const LIBRARY_STYLE_PATTERN = /^(android:|Theme\.AppCompat\.|Theme\.BootSplash$)/;
+const LIBRARY_STYLE_PATTERN =
+  /^(android:|Theme\.AppCompat\.|Theme\.BootSplash$)/;
 const REMOTE_VIEWS = ['FrameLayout', 'ImageView', 'LinearLayout', 'TextView'];
 
 const resourceFiles = readFiles(`${MAIN_DIRECTORY}/res`);
