@@ -1,6 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { PreviewPage } from './PreviewPage';
 
+/** Reanimated's development build always logs this at import under Reduce Motion. */
+const REDUCED_MOTION_NOTICE = '[Reanimated] Reduced motion setting is enabled';
+
 interface Fixtures {
   preview: PreviewPage;
   /** Matches the console output that a test provokes on purpose. */
@@ -23,7 +26,11 @@ export const test = baseTest.extend<Fixtures>({
     await runTest(new PreviewPage(page));
 
     expect(
-      messages.filter(message => !expectedConsoleError?.test(message)),
+      messages.filter(
+        message =>
+          !message.startsWith(REDUCED_MOTION_NOTICE) &&
+          !expectedConsoleError?.test(message),
+      ),
       'console errors and warnings',
     ).toEqual([]);
   },
