@@ -65,12 +65,12 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
           await expectSheetClosed(preview);
         });
 
-        test('closes on a downward drag', async ({ preview, page }) => {
+        test('closes on a downward drag', async ({ preview }) => {
           await preview.openSheet(buttonName);
-          const handle = page.getByLabel('Bottom sheet handle');
+          const heading = preview.sheet.getByRole('heading');
           const { height } = (await preview.sheet.boundingBox())!;
 
-          await preview.drag(handle, 0, height * 0.75);
+          await preview.drag(heading, 0, height * 0.75);
 
           await expectSheetClosed(preview);
         });

@@ -12,9 +12,9 @@ function measureControls(phone: Locator) {
   return phone
     .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
-    .evaluateAll(controls =>
+    .evaluateAll((controls: HTMLElement[]) =>
       controls.map(control => {
-        const { width, height } = control.getBoundingClientRect();
+        const { offsetWidth: width, offsetHeight: height } = control;
         return { label: control.ariaLabel, width, height };
       }),
     );
