@@ -44,6 +44,7 @@ function restrictImports(files, patterns) {
 function restrictLayer(layer, index) {
   const upperLayerImports = {
     group: ['**/App', ...LAYERS.slice(0, index).map(name => `../**/${name}/*`)],
+    allowTypeImports: layer === 'screens',
     message: `${layer}/ must not import a layer above it.`,
   };
   return restrictImports(

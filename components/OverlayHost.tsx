@@ -6,13 +6,14 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useAppDispatch } from '../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useBackButton } from '../hooks/useBackButton';
 import {
   OverlaysContext,
   type DialogRequest,
   type Overlays,
 } from '../hooks/useOverlays';
+import { selectToday } from '../store/selectors';
 import { toastDismissed } from '../store/toastSlice';
 import Dialog from './Dialog';
 import DoubleTapGuard from './DoubleTapGuard';
@@ -73,6 +74,10 @@ export default function OverlayHost({ children }: OverlayHostProps) {
     const timer = setTimeout(() => setSheet(null), SHEET_ANIMATION_MS);
     return () => clearTimeout(timer);
   }, [sheet]);
+
+  // A sheet that was opened for tonight would otherwise act on yesterday.
+  const today = useAppSelector(selectToday);
+  useEffect(() => overlays.closeSheet(), [overlays, today]);
 
   useBackButton(isSheetOpen ? overlays.closeSheet : null);
   useBackButton(dialog ? overlays.closeDialog : null);

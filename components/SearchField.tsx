@@ -32,7 +32,6 @@ export default function SearchField({
         accessibilityLabel={LABEL}
         placeholder={LABEL}
         placeholderTextColor={colors.textSecondary}
-
         value={query}
         onChangeText={onChangeQuery}
         autoCorrect={false}

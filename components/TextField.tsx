@@ -38,7 +38,6 @@ export default function TextField({
         <TextInput
           ref={inputRef}
           placeholderTextColor={colors.textSecondary}
-
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           maxFontSizeMultiplier={2}
           onFocus={() => setIsFocused(true)}

@@ -1,9 +1,16 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useOverlays } from './useOverlays';
 
 /** Asks before leaving while `hasUnsavedChanges`. Returns a function that leaves without asking. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+): (action?: NavigationAction) => void {
   const navigation = useNavigation();
   const { openDialog } = useOverlays();
   const isLeaving = useRef(false);
@@ -26,10 +33,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
     });
   });
 
-  return () => {
+  return (action = CommonActions.goBack()) => {
     if (!isLeaving.current) {
       isLeaving.current = true;
-      navigation.goBack();
+      navigation.dispatch(action);
     }
   };
 }

@@ -4,6 +4,7 @@ import type { MealChoice } from '../domain/mealChoice';
 import { getMealFields, getNight, isSameMeal } from '../domain/nights';
 import type { LocalDate } from '../domain/types';
 import { logMeal } from '../store/logThunks';
+import { toastShown } from '../store/toastSlice';
 import { useAppStore } from './useAppStore';
 import { useOverlays } from './useOverlays';
 
@@ -14,24 +15,29 @@ export function useLogMeal(): (date: LocalDate, choice: MealChoice) => void {
 
   return useCallback(
     (date, choice) => {
-      const { household, today } = store.getState();
+      const { household, today, toast } = store.getState();
       const night = getNight(household, date);
       const saveLog = () => store.dispatch(logMeal(date, choice));
       if (night.state !== 'logged') {
         saveLog();
         return;
       }
+      const loggedText = `“${getMealName(night.meal)}” is already logged for ${formatNightName(date, today)}`;
       if (
         choice.kind !== 'typedName' &&
         isSameMeal(night.log, getMealFields(choice))
       ) {
+        // The second tap of a double tap must not replace the first one's undo.
+        if (!toast.content?.undoChange) {
+          store.dispatch(toastShown({ message: loggedText }));
+        }
         return;
       }
       const newName =
         choice.kind === 'typedName' ? choice.name : getMealName(choice);
       openDialog({
         title: 'Replace what you had?',
-        message: `“${getMealName(night.meal)}” is logged for ${formatNightName(date, today)}. Log “${newName}” instead?`,
+        message: `${loggedText}. Log “${newName}” instead?`,
         action: { label: 'Replace', onConfirm: saveLog },
       });
     },

@@ -1,8 +1,14 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Tonight: undefined;
-  Week: undefined;
+  /** Without `week` it shows the seven nights from today. */
+  Week: { week?: 'next' } | undefined;
   Menu: undefined;
   Settings: undefined;
 };
@@ -17,6 +23,14 @@ export type RootRoutes = {
   Upgrade: undefined;
   Privacy: undefined;
 };
+
+export type StackScreenProps<Name extends keyof RootRoutes> =
+  NativeStackScreenProps<RootRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreenProps<'Tabs'>
+>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,7 +1,3 @@
-import {
-  useNavigation,
-  type StaticScreenProps,
-} from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
@@ -17,6 +13,7 @@ import { EFFORTS, FREQUENCIES } from '../domain/types';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { useDeleteDinner } from '../hooks/useDeleteDinner';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import type { StackScreenProps } from '../navigation/types';
 import {
   addDinnerByName,
   addDinners,
@@ -29,13 +26,11 @@ import DinnerOptions from './editor/DinnerOptions';
 import NameField from './editor/NameField';
 import { useDinnerForm } from './editor/useDinnerForm';
 
-type DinnerEditorScreenProps = StaticScreenProps<
-  ReactNavigation.RootParamList['DinnerEditor']
->;
-
-export default function DinnerEditorScreen({ route }: DinnerEditorScreenProps) {
+export default function DinnerEditorScreen({
+  route,
+  navigation,
+}: StackScreenProps<'DinnerEditor'>) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const deleteDinner = useDeleteDinner();
   // Read once, so that the screen keeps its content while it closes after a delete.
   const [dinner] = useState(

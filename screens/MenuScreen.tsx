@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import ActionSheet from '../components/ActionSheet';
 import IconButton from '../components/IconButton';
@@ -34,6 +34,14 @@ export default function MenuScreen() {
   const bulkAddActions = useBulkAddActions();
   const menu = useAppSelector(selectMenu);
   const [query, setQuery] = useState('');
+  const isMenuEmpty = menu.active.length + menu.archived.length === 0;
+
+  // A search left over from before an erase would hide the empty state.
+  useEffect(() => {
+    if (isMenuEmpty) {
+      setQuery('');
+    }
+  }, [isMenuEmpty]);
 
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import Button from '../components/Button';
@@ -10,13 +10,13 @@ import { formatCount } from '../domain/labels';
 import type { LastHadDays } from '../domain/lastHad';
 import { PRESET_DINNERS } from '../domain/presets';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { addDinners } from '../store/dinnerThunks';
 import { selectDinners } from '../store/selectors';
 import PresetChip from './quickStart/PresetChip';
 
 export default function QuickStartScreen() {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const dinners = useAppSelector(selectDinners);
   // A preset is selected while it has an answer.
   const [lastHadByName, setLastHadByName] = useState<
@@ -36,9 +36,11 @@ export default function QuickStartScreen() {
       : [{ ...BLANK_DINNER_FORM, ...preset, lastHadDays }];
   });
 
+  const leaveScreen = useDiscardGuard(forms.length > 0);
+
   function addSelectedDinners() {
     if (dispatch(addDinners(forms))) {
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Tonight' }));
+      leaveScreen(StackActions.popTo('Tabs', { screen: 'Tonight' }));
     }
   }
 

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import IconButton from '../components/IconButton';
 import ListCard from '../components/ListCard';
 import TabPage from '../components/TabPage';
@@ -9,18 +7,22 @@ import { DAYS_PER_WEEK, addDays } from '../domain/dates';
 import { formatWeekRange } from '../domain/labels';
 import { listNights } from '../domain/nights';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import type { TabScreenProps } from '../navigation/types';
 import { shareWeek } from '../store/planThunks';
 import { selectHousehold, selectToday } from '../store/selectors';
 import DraftAction from './week/DraftAction';
 import WeekRow from './week/WeekRow';
 import WeekSwitch from './week/WeekSwitch';
 
-export default function WeekScreen() {
+export default function WeekScreen({
+  route,
+  navigation,
+}: TabScreenProps<'Week'>) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const household = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
-  const [weekIndex, setWeekIndex] = useState(0);
+  // A route parameter, so that a widget, the reminder or a link resets it.
+  const weekIndex = route.params?.week === 'next' ? 1 : 0;
 
   const weekStart = addDays(today, weekIndex * DAYS_PER_WEEK);
   const nights = listNights(household, weekStart);
@@ -44,7 +46,12 @@ export default function WeekScreen() {
         </>
       }
     >
-      <WeekSwitch weekIndex={weekIndex} onChange={setWeekIndex} />
+      <WeekSwitch
+        weekIndex={weekIndex}
+        onChange={index =>
+          navigation.setParams({ week: index === 1 ? 'next' : undefined })
+        }
+      />
       <ListCard>
         {nights.map((night, index) => (
           <WeekRow key={index} night={night} rowIndex={index} />

@@ -66,7 +66,6 @@ export default function TonightCard({
             <Plate meal={meal} size={isHorizontal ? 88 : 124} />
             <View
               accessible
-
               className={clsx(
                 'gap-1',
                 isHorizontal

@@ -21,11 +21,7 @@ export default function UpgradeHero({ title, message }: UpgradeHeroProps) {
   );
   return (
     <>
-      <View
-        accessible
-
-        className="-mt-1.5 gap-1"
-      >
+      <View accessible className="-mt-1.5 gap-1">
         <ThemedText variant="title" className="text-center">
           {title}
         </ThemedText>

@@ -43,6 +43,16 @@ test('a drafted week takes three taps, one per dinner and one to open Week, and 
 });
 
 describe('Quick start', () => {
+  test('asks before Back discards the selected dinners', async () => {
+    await renderApp();
+    await press('Quick start');
+    await press('Tacos', 'checkbox');
+
+    await press('Back');
+
+    expectText('Discard your changes?');
+  });
+
   test('Back lands on Menu', async () => {
     await renderApp();
     await press('Quick start');

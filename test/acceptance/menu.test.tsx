@@ -130,7 +130,17 @@ describe('row actions', () => {
 
     await performAccessibilityAction(/^Chili, /, 'Had today');
 
-    expectText('“Eating out” is logged for tonight. Log “Chili” instead?');
+    expectText(
+      '“Eating out” is already logged for tonight. Log “Chili” instead?',
+    );
+  });
+
+  test('"Had today" says so when the dinner is already logged', async () => {
+    await renderMenu({ logs: [buildLog('Chili', TODAY)] });
+
+    await performAccessibilityAction(/^Chili, /, 'Had today');
+
+    expectText('“Chili” is already logged for tonight');
   });
 
   test('Delete keeps the dinner when it is cancelled', async () => {

@@ -147,7 +147,7 @@ describe('a logged night', () => {
     await press('Change tonight');
 
     await press(/^Soup, /);
-    expectText('“Tacos” is logged for tonight. Log “Soup” instead?');
+    expectText('“Tacos” is already logged for tonight. Log “Soup” instead?');
     await press('Replace');
 
     expectTonightCard('Soup');
