@@ -32,6 +32,11 @@ const VARIANTS = {
     text: 'label',
     color: 'success',
   },
+  unavailable: {
+    surface: 'bg-surfaceMuted px-4 py-[15px]',
+    text: 'button',
+    color: 'textSecondary',
+  },
   link: { surface: '', text: 'label', color: 'primary' },
   destructiveLink: { surface: '', text: 'label', color: 'danger' },
 } satisfies Record<
@@ -62,15 +67,18 @@ export default function Button({
   isBusy = false,
   className,
 }: ButtonProps) {
-  const { surface, text, color } = VARIANTS[variant];
+  const { surface, text, color } =
+    VARIANTS[isDisabled && variant === 'primary' ? 'unavailable' : variant];
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
+      isDimmed={isDisabled && variant !== 'primary'}
       onPress={isBusy ? undefined : onPress}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-full',
+        'flex-row items-center justify-center rounded-full',
+        variant === 'positive' ? 'gap-1' : 'gap-2',
         surface,
         className,
       )}

@@ -26,6 +26,7 @@ export default function CalendarDay({
       accessibilityLabel={`${formatLongDate(date)}, ${meal ? getMealName(meal) : 'nothing logged'}`}
       // Travel can leave a log after today, which must stay removable.
       disabled={isFuture && !meal}
+      isDimmed={false}
       onPress={onPress}
       className={clsx(
         'items-center rounded-field py-1',

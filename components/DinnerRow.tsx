@@ -7,14 +7,10 @@ import { useIsNarrow } from '../hooks/useLayoutMetrics';
 import Badge, { type BadgeProps } from './Badge';
 import FreshnessBar from './FreshnessBar';
 import MealTile from './MealTile';
-import ThemedText from './ThemedText';
+import NameWithDetail from './NameWithDetail';
 import Touchable from './Touchable';
 
 const DUE_BADGE: BadgeProps = { label: 'Due', tone: 'primary' };
-
-function keepOnOneLine(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
 
 interface DinnerRowProps
   extends
@@ -56,13 +52,13 @@ export default function DinnerRow({
               : 'min-h-6 flex-row items-center gap-2'
           }
         >
-          <ThemedText
-            variant="rowTitle"
-            className={isStacked ? 'self-stretch' : 'flex-1'}
-          >
-            {dinner.name}
-            <ThemedText color="textSecondary">{` ${keepOnOneLine(`· ${daysText}`)}`}</ThemedText>
-          </ThemedText>
+          <NameWithDetail
+            name={dinner.name}
+            detail={daysText}
+            nameVariant="rowTitle"
+            detailVariant="body"
+            className={isStacked ? 'self-stretch' : 'min-w-0 flex-1'}
+          />
           {shownBadge && <Badge {...shownBadge} />}
         </View>
         {!dinner.archived && <FreshnessBar freshness={freshness} />}

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsNarrow } from '../hooks/useLayoutMetrics';
 import Button from './Button';
 import ThemedText from './ThemedText';
 
@@ -8,12 +9,13 @@ interface HeadingRowProps {
 }
 
 export default function HeadingRow({ title, link }: HeadingRowProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <View className="min-h-11 flex-row items-center justify-between gap-3">
+    <View className="min-h-11 flex-row items-center justify-between gap-2">
       <ThemedText
-        variant="heading"
+        variant={isNarrow ? 'rowTitle' : 'heading'}
         accessibilityRole="header"
-        className="shrink"
+        className="shrink py-1.5"
       >
         {title}
       </ThemedText>

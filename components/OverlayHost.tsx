@@ -51,6 +51,7 @@ export default function OverlayHost({ children }: OverlayHostProps) {
         }));
       },
       closeSheet() {
+        Keyboard.dismiss();
         setSheet(previous =>
           previous?.isClosing === false
             ? { ...previous, isClosing: true }
@@ -70,7 +71,6 @@ export default function OverlayHost({ children }: OverlayHostProps) {
     if (!sheet?.isClosing) {
       return;
     }
-    Keyboard.dismiss();
     const timer = setTimeout(() => setSheet(null), SHEET_ANIMATION_MS);
     return () => clearTimeout(timer);
   }, [sheet]);

@@ -79,7 +79,7 @@ export default function SheetFrame({
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
       enablePanDownToClose
-      onClose={closeSheet}
+      onClose={isClosing ? undefined : closeSheet}
       topInset={spacing.top}
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"

@@ -32,7 +32,7 @@ export default function TextField({
         className={clsx(
           'rounded-field border bg-surface',
           hasError && 'border-danger',
-          !hasError && (isFocused ? 'border-primary' : 'border-border'),
+          !hasError && (isFocused ? 'border-textSecondary' : 'border-border'),
         )}
       >
         <TextInput

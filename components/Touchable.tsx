@@ -8,6 +8,8 @@ import {
 interface TouchableProps extends Omit<PressableProps, 'style' | 'role'> {
   accessibilityLabel: string;
   accessibilityRole?: AccessibilityRole;
+  /** Defaults to `disabled`. Clear it for a control that has its own disabled look. */
+  isDimmed?: boolean;
 }
 
 /** The base of every control: a label, a role, a 44-point target and press feedback. */
@@ -15,6 +17,7 @@ export default function Touchable({
   accessibilityRole = 'button',
   className,
   disabled,
+  isDimmed = disabled ?? false,
   ...pressableProps
 }: TouchableProps) {
   return (
@@ -23,7 +26,7 @@ export default function Touchable({
       disabled={disabled}
       className={clsx(
         'min-h-11 min-w-11 active:opacity-70',
-        disabled && 'opacity-40',
+        isDimmed && 'opacity-40',
         className,
       )}
       {...pressableProps}

@@ -38,10 +38,10 @@ export function buildMenu(
   };
 }
 
-export function searchMenu(
-  entries: readonly MenuEntry[],
+export function searchMenu<Entry extends MenuEntry>(
+  entries: readonly Entry[],
   query: string,
-): MenuEntry[] {
+): Entry[] {
   const queryKey = getSearchKey(query);
   return entries.filter(entry =>
     getDinnerSearchKey(entry.dinner).includes(queryKey),

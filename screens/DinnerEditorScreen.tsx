@@ -108,7 +108,7 @@ export default function DinnerEditorScreen({
           onChangeText={notes => updateForm({ notes })}
           counter={`${countNotesLength(form.notes)} / ${MAX_NOTES_LENGTH}`}
           error={notesError}
-          className="max-h-40 min-h-14 pb-0 pt-3 font-body text-body"
+          className="max-h-40 min-h-[76px] pb-0 pt-3 font-body text-body"
         />
       </Section>
       <DinnerOptions dinner={dinner} form={form} onChange={updateForm} />

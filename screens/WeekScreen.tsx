@@ -1,5 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
+import { useEffect } from 'react';
 import IconButton from '../components/IconButton';
 import ListCard from '../components/ListCard';
 import TabPage from '../components/TabPage';
@@ -23,6 +24,12 @@ export default function WeekScreen({
   const today = useAppSelector(selectToday);
   // A route parameter, so that a widget, the reminder or a link resets it.
   const weekIndex = route.params?.week === 'next' ? 1 : 0;
+
+  // What was next week may be this week by now.
+  useEffect(
+    () => navigation.setParams({ week: undefined }),
+    [navigation, today],
+  );
 
   const weekStart = addDays(today, weekIndex * DAYS_PER_WEEK);
   const nights = listNights(household, weekStart);

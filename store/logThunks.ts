@@ -39,6 +39,19 @@ export function confirmCatchUpNights(): AppThunk {
   };
 }
 
+export function skipCatchUpNights(): AppThunk {
+  return (dispatch, getState) => {
+    const { household, today } = getState();
+    const nightCount = listCatchUpNights(household, today).length;
+    const change = buildSkipChange(household, date => date < today);
+    dispatch(
+      commitChange(change, {
+        message: `Skipped ${formatCount(nightCount, 'night')}`,
+      }),
+    );
+  };
+}
+
 export function skipPlan(date: LocalDate): AppThunk {
   return dispatch => {
     const { household, context } = dispatch(getWriteInputs());

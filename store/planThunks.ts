@@ -37,10 +37,12 @@ export function planMeal(date: LocalDate, choice: MealChoice): AppThunk {
   return dispatch => {
     const { household, context } = dispatch(getWriteInputs());
     const { meal, menuChange } = resolveMealChoice(household, choice, context);
-    const change = buildPlanChange(household, date, meal, context);
+    const planChange = buildPlanChange(household, date, meal, context);
+    const change = planChange && { ...planChange, ...menuChange };
     dispatch(
-      commitChange(change && { ...change, ...menuChange }, {
+      commitChange(change, {
         message: `${getMealName(meal)} planned for ${formatNightName(date, context.today)}`,
+        detail: describeEffortConflicts(household, change),
       }),
     );
   };

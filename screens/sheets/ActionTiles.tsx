@@ -29,7 +29,7 @@ export default function ActionTiles({ actions }: ActionTilesProps) {
           onPress={onPress}
           className={clsx(
             'grow items-center gap-1.5 rounded-tile border border-border bg-surface py-2.5',
-            isNarrow ? 'min-w-[30%] px-2' : 'basis-0',
+            isNarrow ? 'basis-[30%]' : 'basis-0',
           )}
         >
           <Icon glyph={icon} color="primary" />

@@ -1,10 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import Check from 'lucide-react-native/icons/check';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { View, type ListRenderItemInfo } from 'react-native';
 import AddFromSearch from '../../components/AddFromSearch';
-import type { BadgeProps } from '../../components/Badge';
 import DinnerRow from '../../components/DinnerRow';
 import ListCell from '../../components/ListCell';
 import SearchField from '../../components/SearchField';
@@ -13,15 +10,9 @@ import SheetHeader, {
   type SheetHeaderProps,
 } from '../../components/SheetHeader';
 import ThemedText from '../../components/ThemedText';
-import { formatNightName } from '../../domain/labels';
 import type { MealChoice } from '../../domain/mealChoice';
-import { searchMenu, type MenuEntry } from '../../domain/menu';
-import {
-  findNextPlannedDate,
-  getDinner,
-  type Night,
-} from '../../domain/nights';
-import type { Dinner } from '../../domain/types';
+import { searchMenu } from '../../domain/menu';
+import type { Night } from '../../domain/nights';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useEdgeSpacing } from '../../hooks/useLayoutMetrics';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -32,6 +23,7 @@ import {
 } from '../../store/selectors';
 import { GUTTER, TOAST_CLEARANCE } from '../../theme/layout';
 import ActionTiles, { type TileAction } from './ActionTiles';
+import { listPickerOptions, type PickerOption } from './pickerOptions';
 
 interface MealPickerSheetProps extends SheetHeaderProps {
   night: Night;
@@ -53,46 +45,19 @@ export default function MealPickerSheet({
   const menu = useAppSelector(selectMenu);
   const [query, setQuery] = useState('');
 
-  const isPlanning = night.date >= today && night.state !== 'logged';
-  const findOtherPlan = (dinner: Dinner) =>
-    isPlanning && dinner !== getDinner(night.meal)
-      ? findNextPlannedDate(household, dinner, today)
-      : undefined;
-  // The most overdue dinners are usually planned already, so those go last.
-  const matches = searchMenu(menu.active, query);
-  const entries = [
-    ...matches.filter(entry => !findOtherPlan(entry.dinner)),
-    ...matches.filter(entry => findOtherPlan(entry.dinner)),
-  ];
+  const options = listPickerOptions(household, menu.active, night, today);
+  const entries = searchMenu(options, query);
 
   function chooseMeal(choice: MealChoice) {
     closeSheet();
     onChoose(choice);
   }
 
-  function getBadge(dinner: Dinner): BadgeProps | undefined {
-    if (dinner === getDinner(night.meal)) {
-      return {
-        label: night.state === 'logged' ? 'Had' : 'Planned',
-        tone: 'success',
-        icon: Check,
-      };
-    }
-    const plannedDate = findOtherPlan(dinner);
-    if (plannedDate) {
-      return { label: `Planned ${formatNightName(plannedDate, today, 'ddd')}` };
-    }
-    return isPlanning && night.isBusy && dinner.effort === 'quick'
-      ? { label: 'Quick', tone: 'warning', icon: Zap }
-      : undefined;
-  }
-
-  function renderEntry({ item, index }: ListRenderItemInfo<MenuEntry>) {
+  function renderEntry({ item, index }: ListRenderItemInfo<PickerOption>) {
     return (
       <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
         <DinnerRow
           {...item}
-          badge={getBadge(item.dinner)}
           onPress={() => chooseMeal({ kind: 'dinner', dinner: item.dinner })}
         />
       </ListCell>
@@ -106,7 +71,7 @@ export default function MealPickerSheet({
       </View>
       <BottomSheetFlatList
         data={entries}
-        keyExtractor={(entry: MenuEntry) => entry.dinner.id}
+        keyExtractor={(entry: PickerOption) => entry.dinner.id}
         renderItem={renderEntry}
         initialNumToRender={6}
         windowSize={3}

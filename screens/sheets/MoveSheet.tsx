@@ -7,6 +7,7 @@ import ListRow from '../../components/ListRow';
 import NightRow from '../../components/NightRow';
 import Section from '../../components/Section';
 import Sheet from '../../components/Sheet';
+import ThemedText from '../../components/ThemedText';
 import {
   formatLongDate,
   formatNightName,
@@ -49,7 +50,7 @@ export default function MoveSheet({ date }: MoveSheetProps) {
           title="Push back a day"
           description={
             lastPushedNight
-              ? `Shifts dinners up to ${formatNightName(lastPushedNight.date, today)}`
+              ? `Later dinners shift too, until ${formatNightName(lastPushedNight.date, today)}`
               : 'There is no open night after this one'
           }
           icon={CalendarArrowDown}
@@ -81,6 +82,9 @@ export default function MoveSheet({ date }: MoveSheetProps) {
               />
             ))}
           </ListCard>
+          <ThemedText variant="caption" color="textSecondary" className="px-1">
+            Logged, out, leftovers and fixed nights stay where they are.
+          </ThemedText>
         </Section>
       )}
     </Sheet>

@@ -5,7 +5,7 @@ import Card from '../../components/Card';
 import HeadingRow from '../../components/HeadingRow';
 import type { PlannedNight } from '../../domain/nights';
 import { useAppDispatch } from '../../hooks/useAppStore';
-import { confirmCatchUpNights } from '../../store/logThunks';
+import { confirmCatchUpNights, skipCatchUpNights } from '../../store/logThunks';
 import CatchUpRow from './CatchUpRow';
 
 const COLLAPSED_ROW_COUNT = 2;
@@ -46,11 +46,16 @@ export default function CatchUpCard({ nights }: CatchUpCardProps) {
         ),
       )}
       {hiddenCount > 0 && (
-        <View className="border-t border-border">
+        <View className="flex-row flex-wrap justify-between gap-x-4 border-t border-border px-4">
           <Button
             label={isExpanded ? 'Show fewer' : `Show ${hiddenCount} more`}
             variant="link"
             onPress={() => setIsExpanded(!isExpanded)}
+          />
+          <Button
+            label="Skip all"
+            variant="link"
+            onPress={() => dispatch(skipCatchUpNights())}
           />
         </View>
       )}

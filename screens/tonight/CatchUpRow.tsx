@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import Button from '../../components/Button';
-import ThemedText from '../../components/ThemedText';
+import NameWithDetail from '../../components/NameWithDetail';
 import {
   capitalizeFirstLetter,
   formatNightName,
@@ -30,13 +30,12 @@ export default function CatchUpRow({ night: { date, meal } }: CatchUpRowProps) {
 
   return (
     <View className="gap-1.5 px-4 pb-3">
-      <ThemedText variant="label">
-        {getMealName(meal)}
-        <ThemedText
-          variant="caption"
-          color="textSecondary"
-        >{` · ${nightName}`}</ThemedText>
-      </ThemedText>
+      <NameWithDetail
+        name={getMealName(meal)}
+        detail={nightName}
+        nameVariant="label"
+        detailVariant="caption"
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Confirm"

@@ -10,10 +10,10 @@ import {
   FREQUENCY_LABELS,
   formatNightName,
 } from '../../domain/labels';
-import { findNextPlannedDate } from '../../domain/nights';
+import { findNextPlannedDate, getDinner } from '../../domain/nights';
 import type { Dinner } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectToday } from '../../store/selectors';
+import { selectCatchUpNights, selectToday } from '../../store/selectors';
 
 interface DinnerBadgesProps {
   dinner: Dinner;
@@ -22,15 +22,18 @@ interface DinnerBadgesProps {
 
 export default function DinnerBadges({ dinner, isCompact }: DinnerBadgesProps) {
   const today = useAppSelector(selectToday);
-  const plannedDate = useAppSelector(state =>
-    findNextPlannedDate(state.household, dinner, today),
+  const plannedDate = useAppSelector(
+    state =>
+      findNextPlannedDate(state.household, dinner, today) ??
+      selectCatchUpNights(state).find(night => getDinner(night.meal) === dinner)
+        ?.date,
   );
   const rhythm =
     dinner.fixedWeekday === null
       ? FREQUENCY_LABELS[dinner.frequencyDays]
       : `Every ${formatWeekday(dinner.fixedWeekday)}`;
 
-  // A later plan takes the rhythm's slot, so that the buttons below stay still between ideas.
+  // Another night's plan takes the rhythm's slot, so that the buttons below stay still between ideas.
   return (
     <View
       className={clsx(

@@ -8,6 +8,7 @@ import { formatDaysSince, formatNightName } from '../../domain/labels';
 import { findNextPlannedDate } from '../../domain/nights';
 import type { Dinner, FrequencyDays } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsNarrow } from '../../hooks/useLayoutMetrics';
 import { useOverlays } from '../../hooks/useOverlays';
 import { selectHousehold, selectToday } from '../../store/selectors';
 import NightSheet from '../sheets/NightSheet';
@@ -39,8 +40,8 @@ export default function DinnerProgress({
   const laterDate = isLogged
     ? findNextPlannedDate(household, dinner, today)
     : undefined;
-  const sinceText =
-    freshness.daysSince === NEVER ? 'had it yet' : 'since you had it';
+  const recentText = useIsNarrow() ? 'ago' : 'since you had it';
+  const sinceText = freshness.daysSince === NEVER ? 'logged' : recentText;
 
   return (
     <>

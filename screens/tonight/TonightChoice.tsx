@@ -75,6 +75,13 @@ export default function TonightChoice({
   const meal = night.state === 'logged' ? night.meal : candidate;
   return (
     <>
+      {hasNoQuickDinners && (
+        <Notice
+          icon={Zap}
+          title="No quick dinners"
+          message="So here is your whole menu."
+        />
+      )}
       {meal ? (
         <TonightCard night={night} meal={meal} isCompact={isCompact} />
       ) : (
@@ -134,13 +141,6 @@ export default function TonightChoice({
             onPress={openMenuPicker}
           />
         </View>
-      )}
-      {hasNoQuickDinners && (
-        <Notice
-          icon={Zap}
-          title="No quick dinners"
-          message="Tonight is busy, so here is your whole menu. Mark a dinner as quick and it will come first."
-        />
       )}
     </>
   );

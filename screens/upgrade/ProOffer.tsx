@@ -8,6 +8,7 @@ import Spinner from '../../components/Spinner';
 import StackPage from '../../components/StackPage';
 import ThemedText from '../../components/ThemedText';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useIsNarrow } from '../../hooks/useLayoutMetrics';
 import {
   purchasePro,
   restorePurchases,
@@ -19,13 +20,14 @@ import LegalLinks from './LegalLinks';
 import ProductOption from './ProductOption';
 import { STOREFRONT } from './storefront';
 import UpgradeHero from './UpgradeHero';
-import { useOfferings } from './useOfferings';
+import { formatPrice, useOfferings } from './useOfferings';
 
 type BillingRequest = 'purchase' | 'restore';
 
 /** Upgrade for a household without Pro. */
 export default function ProOffer() {
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrow();
   const { products, reloadProducts } = useOfferings();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [runningRequest, setRunningRequest] = useState<BillingRequest | null>(
@@ -46,6 +48,12 @@ export default function ProOffer() {
     setOutcome(result === 'cancelled' || result === 'active' ? null : result);
   }
 
+  // On a small phone the products are below the fold, so the button states the price.
+  const subscribeLabel =
+    selectedProduct && isNarrow
+      ? `Subscribe · ${formatPrice(selectedProduct)}`
+      : 'Subscribe';
+
   const footer = (
     <View className="gap-0.5">
       {outcome && (
@@ -59,7 +67,12 @@ export default function ProOffer() {
       )}
       <Button
         label={
-          runningRequest === 'purchase' ? 'Waiting for the store…' : 'Subscribe'
+          runningRequest === 'purchase'
+            ? 'Waiting for the store…'
+            : subscribeLabel
+        }
+        accessibilityLabel={
+          runningRequest === 'purchase' ? undefined : 'Subscribe'
         }
         isBusy={runningRequest === 'purchase'}
         isDisabled={!selectedProduct || runningRequest === 'restore'}

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import RadioIcon from '../../components/RadioIcon';
 import ThemedText from '../../components/ThemedText';
 import Touchable from '../../components/Touchable';
-import type { PricedProduct } from './useOfferings';
+import { formatPrice, type PricedProduct } from './useOfferings';
 
 interface ProductOptionProps {
   product: PricedProduct;
@@ -31,7 +31,7 @@ export default function ProductOption({
       <ThemedText variant="label" className="grow">
         {title}
       </ThemedText>
-      <ThemedText variant="rowTitle">{`${localizedPrice} / ${period}`}</ThemedText>
+      <ThemedText variant="rowTitle">{formatPrice(product)}</ThemedText>
     </Touchable>
   );
 }

@@ -2,9 +2,29 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import ThemedText from '../../components/ThemedText';
 import WidgetShowcase from '../../components/widgets/WidgetShowcase';
-import { buildWidgetSnapshot } from '../../domain/widgetSnapshot';
+import { PRESET_DINNERS } from '../../domain/presets';
+import {
+  buildWidgetSnapshot,
+  type WidgetSnapshot,
+} from '../../domain/widgetSnapshot';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectHousehold, selectToday } from '../../store/selectors';
+
+/** A week with nothing planned would be seven dashes, so it is drawn with common dinners. */
+function fillEmptyWeek(snapshot: WidgetSnapshot): WidgetSnapshot {
+  if (snapshot.week.some(night => night.planned ?? night.had)) {
+    return snapshot;
+  }
+  const week = snapshot.week.map((night, index) => {
+    const name = PRESET_DINNERS[index]?.name ?? night.summary;
+    return {
+      ...night,
+      summary: name,
+      display: { ...night.display, title: name },
+    };
+  });
+  return { ...snapshot, week };
+}
 
 interface UpgradeHeroProps {
   title: string;
@@ -16,7 +36,7 @@ export default function UpgradeHero({ title, message }: UpgradeHeroProps) {
   const household = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
   const snapshot = useMemo(
-    () => buildWidgetSnapshot(household, today),
+    () => fillEmptyWeek(buildWidgetSnapshot(household, today)),
     [household, today],
   );
   return (

@@ -6,6 +6,10 @@ import type { Offering } from '../../services/types';
 export type PricedProduct = (typeof PRO_PRODUCTS)[number] &
   Pick<Offering, 'localizedPrice'>;
 
+export function formatPrice({ localizedPrice, period }: PricedProduct): string {
+  return `${localizedPrice} / ${period}`;
+}
+
 function listPricedProducts(offerings: readonly Offering[]): PricedProduct[] {
   return PRO_PRODUCTS.flatMap(product => {
     const offering = offerings.find(({ id }) => id === product.id);

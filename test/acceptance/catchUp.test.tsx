@@ -28,6 +28,26 @@ test('Confirm logs the dinner on the row’s date and hides the card', async () 
   expectNoText('Did you have this?');
 });
 
+test('"Skip all" skips every waiting night and logs nothing', async () => {
+  const { readDatabase } = await renderApp(buildUnconfirmedRows(3));
+
+  await press('Skip all');
+
+  expect(readDatabase()).toMatchObject({
+    logs: [],
+    plans: Array(3).fill({ status: 'skipped' }),
+  });
+});
+
+test('tonight’s suggestion is tagged while catch-up asks about it', async () => {
+  await renderApp({
+    dinners: DINNERS,
+    plans: [buildPlan('Chili', getDate(-1))],
+  });
+
+  expectText('Planned yesterday');
+});
+
 test.each([
   ['out', 'Eating out'],
   ['leftovers', 'Leftovers'],

@@ -46,6 +46,14 @@ describe('the night picker', () => {
     expect(getControl('Clear')).toBeDisabled();
   });
 
+  test('tags the dinner that is planned for tonight', async () => {
+    await renderWeek({ plans: buildPlans('Chili') });
+
+    await press(/^Wednesday 13 January/);
+
+    expect(listDinnerLabels()).toContain('Chili, 20 days, Planned tonight');
+  });
+
   test('lists dinners that are planned on other nights last', async () => {
     await renderWeek({ plans: buildPlans('— — Chili') });
 
