@@ -33,6 +33,10 @@ function restrictImports(files, patterns) {
     files,
     excludedFiles: ['*.test.*'],
     rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: 'Intl', message: 'Hermes lacks most of Intl.' },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { paths: [LUCIDE_BARREL], patterns: [TOOLING_IMPORTS, ...patterns] },

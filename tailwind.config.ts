@@ -1,6 +1,7 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { darkColors, lightColors, type Palette } from './theme/colors';
+import { GUTTER } from './theme/layout';
 
 function createColorVariables(palette: Palette) {
   return Object.fromEntries(
@@ -18,12 +19,9 @@ export default {
   ],
   presets: [require('nativewind/preset')],
   theme: {
-    colors: {
-      transparent: 'transparent',
-      ...Object.fromEntries(
-        Object.keys(lightColors).map(token => [token, `var(--color-${token})`]),
-      ),
-    },
+    colors: Object.fromEntries(
+      Object.keys(lightColors).map(token => [token, `var(--color-${token})`]),
+    ),
     // A weight is a font file: fontWeight would make Android fall back to the system font.
     fontFamily: {
       display: 'Fraunces-ExtraBold',
@@ -52,7 +50,7 @@ export default {
         panel: '20px',
         hero: '28px',
       },
-      spacing: { gutter: '20px' },
+      spacing: { gutter: `${GUTTER}px` },
     },
   },
   plugins: [

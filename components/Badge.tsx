@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
@@ -19,12 +20,7 @@ export interface BadgeProps {
   isOnTint?: boolean;
 }
 
-export default function Badge({
-  label,
-  tone = 'neutral',
-  icon,
-  isOnTint,
-}: BadgeProps) {
+function Badge({ label, tone = 'neutral', icon, isOnTint }: BadgeProps) {
   const { surface, color } = TONES[tone];
   return (
     <View
@@ -40,3 +36,5 @@ export default function Badge({
     </View>
   );
 }
+
+export default memo(Badge);

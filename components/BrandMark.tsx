@@ -1,4 +1,5 @@
 import Utensils from 'lucide-react-native/icons/utensils';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../hooks/useColors';
@@ -18,10 +19,7 @@ interface BrandMarkProps {
 }
 
 /** A plate ringed by seven arcs, one for each night of the week. */
-export default function BrandMark({
-  size,
-  emptyArcColor = 'surface',
-}: BrandMarkProps) {
+function BrandMark({ size, emptyArcColor = 'surface' }: BrandMarkProps) {
   const colors = useColors();
   return (
     <View aria-hidden className="items-center justify-center">
@@ -50,3 +48,5 @@ export default function BrandMark({
     </View>
   );
 }
+
+export default memo(BrandMark);

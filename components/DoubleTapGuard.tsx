@@ -5,7 +5,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 const DOUBLE_TAP_WINDOW_MS = 300;
 
 /**
- * Absorbs touches just after a write. The write can move another control under
+ * Absorbs touches just after a toast appears. Its write can move another control under
  * the finger, such as the next catch-up row, which a double tap would then press.
  */
 export default function DoubleTapGuard() {

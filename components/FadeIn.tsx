@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { TRANSITION_DURATION_MS } from '../theme/layout';
 
 const styles = css.create({
   entering: {
     animationName: css.keyframes({ from: { opacity: 0 }, to: { opacity: 1 } }),
-    animationDuration: 220,
+    animationDuration: TRANSITION_DURATION_MS,
     animationFillMode: 'backwards',
     animationTimingFunction: 'ease-out',
   },

@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import type { Freshness, FreshnessLevel } from '../domain/freshness';
-import { useTransitionStyle } from '../hooks/useMotion';
+import { useTransitionStyle } from '../hooks/useTransitionStyle';
 
 const LEVEL_CLASSES: Record<FreshnessLevel, string> = {
   fresh: 'bg-success',

@@ -37,7 +37,7 @@ interface MonthCalendarProps {
   today: LocalDate;
   loggedNights: readonly LoggedNight[];
   onChangeMonth: (monthStart: LocalDate) => void;
-  /** Only dates up to `today` can be selected. */
+  /** Dates up to `today` can be selected, and later dates that have a log. */
   onSelectDate: (date: LocalDate) => void;
 }
 

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useTransitionStyle } from '../hooks/useMotion';
+import { useTransitionStyle } from '../hooks/useTransitionStyle';
 import { shadows } from '../theme/layout';
 import ListRow, { type ListRowProps } from './ListRow';
 

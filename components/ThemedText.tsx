@@ -25,7 +25,6 @@ const COLOR_CLASSES = {
   background: 'text-background',
   primary: 'text-primary',
   onPrimary: 'text-onPrimary',
-  onPlate: 'text-onPlate',
   onWallpaper: 'text-onWallpaper',
   success: 'text-success',
   warning: 'text-warning',

@@ -28,17 +28,39 @@ export function listAffectedIds({
   return [...listIds(save), ...deleteIds];
 }
 
+/** Returns the indexes of the stored rows that `change` replaces or deletes, highest first. */
+function findAffectedIndexes<Row extends { id: string }>(
+  rows: readonly Row[],
+  change: TableChange<Row>,
+): number[] {
+  const remainingIds = new Set(listAffectedIds(change));
+  const indexes: number[] = [];
+  // Searches from the end, because the affected rows are nearly always recent.
+  for (
+    let index = rows.length - 1;
+    index >= 0 && remainingIds.size > 0;
+    index -= 1
+  ) {
+    if (remainingIds.delete((rows[index] as Row).id)) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
+}
+
 function applyTableChange<Row extends { id: string }>(
   rows: readonly Row[],
-  change: TableChange<Row> | undefined,
+  change: TableChange<Row> = {},
   compare: (first: Row, second: Row) => number,
 ): readonly Row[] {
-  const affectedIds = new Set(listAffectedIds(change));
-  if (affectedIds.size === 0) {
+  if (listAffectedIds(change).length === 0) {
     return rows;
   }
-  const nextRows = rows.filter(row => !affectedIds.has(row.id));
-  for (const savedRow of change?.save ?? []) {
+  const nextRows = rows.slice();
+  for (const index of findAffectedIndexes(rows, change)) {
+    nextRows.splice(index, 1);
+  }
+  for (const savedRow of change.save ?? []) {
     const index = findLowerBound(nextRows, row => compare(row, savedRow) < 0);
     nextRows.splice(index, 0, savedRow);
   }
@@ -65,12 +87,13 @@ function invertTableChange<Row extends { id: string }>(
   rows: readonly Row[],
   change: TableChange<Row>,
 ): TableChange<Row> {
-  const affectedIds = new Set(listAffectedIds(change));
-  const previousRows = rows.filter(row => affectedIds.has(row.id));
+  const previousRows = findAffectedIndexes(rows, change).map(
+    index => rows[index] as Row,
+  );
   const previousIds = new Set(listIds(previousRows));
   return {
     save: previousRows,
-    deleteIds: [...affectedIds].filter(id => !previousIds.has(id)),
+    deleteIds: listAffectedIds(change).filter(id => !previousIds.has(id)),
   };
 }
 

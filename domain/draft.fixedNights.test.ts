@@ -73,3 +73,9 @@ test('a plan outranks the fixed dinner on Tonight', () => {
     ),
   ).toBe('C');
 });
+
+test('the draft does not repeat a fixed dinner that was moved to a nearby night', () => {
+  const household = buildPizzaHousehold({ plans: buildPlans('— — Pizza') });
+
+  expect(formatWeek(applyDraft(household)).match(/Pizza/g)).toHaveLength(1);
+});

@@ -1,5 +1,5 @@
 import type { HouseholdChange } from './change';
-import { getWeekday } from './dates';
+import { DAYS_PER_WEEK, countDaysBetween, getWeekday } from './dates';
 import { findFixedDinner } from './dinnerLookup';
 import {
   applyPreference,
@@ -8,7 +8,7 @@ import {
   listDinnersForNight,
   pickDinner,
 } from './draftState';
-import { listNights, type Night } from './nights';
+import { getDinner, listNights, type Night } from './nights';
 import { createPlan } from './planning';
 import type { Dinner, Household, LocalDate, WriteContext } from './types';
 
@@ -46,6 +46,20 @@ function reserveQuickDinners(
     : applyPreference(candidates, dinner => dinner.effort !== 'quick');
 }
 
+/** True when `dinner` is planned closer to `date` than to the same weekday of another week. */
+function isPlannedNearby(
+  week: readonly Night[],
+  dinner: Dinner,
+  date: LocalDate,
+): boolean {
+  return week.some(
+    night =>
+      night.state === 'planned' &&
+      getDinner(night.meal) === dinner &&
+      Math.abs(countDaysBetween(night.date, date)) < DAYS_PER_WEEK / 2,
+  );
+}
+
 /** Fills the open nights among the seven from `weekStart`. See docs/rotation-rules.md. */
 export function buildDraft(
   household: Household,
@@ -58,7 +72,7 @@ export function buildDraft(
 
   for (const { date } of openNights) {
     const fixedDinner = findFixedDinner(household.dinners, getWeekday(date));
-    if (fixedDinner) {
+    if (fixedDinner && !isPlannedNearby(week, fixedDinner, date)) {
       picks.set(date, fixedDinner);
     }
   }

@@ -1,5 +1,11 @@
 import pluralize from 'pluralize';
-import { DAYS_PER_WEEK, addDays, countDaysBetween, formatDate } from './dates';
+import {
+  DAYS_PER_WEEK,
+  addDays,
+  countDaysBetween,
+  formatDate,
+  formatWeekday,
+} from './dates';
 import { NEVER } from './freshness';
 import type {
   Effort,
@@ -7,6 +13,7 @@ import type {
   LocalDate,
   MealLog,
   RecordedMeal,
+  Weekday,
 } from './types';
 
 export const EFFORT_LABELS: Record<Effort, string> = {
@@ -84,6 +91,16 @@ export function formatNightName(
   return Math.abs(dayOffset) < DAYS_PER_WEEK
     ? formatDate(date, weekdayTemplate)
     : `${formatDate(date, 'ddd')} ${formatShortDate(date, today)}`;
+}
+
+/** "Planned Thu" */
+export function formatPlannedNight(date: LocalDate, today: LocalDate): string {
+  return `Planned ${formatNightName(date, today, 'ddd')}`;
+}
+
+/** "Every Friday" */
+export function formatFixedNight(weekday: Weekday): string {
+  return `Every ${formatWeekday(weekday)}`;
 }
 
 /** "12 – 18 January" or "28 Jan – 3 Feb" */

@@ -2,6 +2,7 @@ import type { HouseholdChange } from './change';
 import { removeFromCycle } from './cycle';
 import { findDinnerById } from './dinnerLookup';
 import { findExactLog, findPlan, getMealFields, isSameMeal } from './nights';
+import { listRowsOnDate } from './sortedRows';
 import type {
   Household,
   LocalDate,
@@ -45,7 +46,10 @@ export function buildLogChange(
     const plan = findPlan(household, date);
     if (plan) {
       completedPlans.push({ ...plan, status: 'done' });
-      if (isPlanUpheld(plan, previousLog) && !isSameMeal(plan, fields)) {
+      if (
+        isPlanPendingOrFulfilled(plan, previousLog) &&
+        !isSameMeal(plan, fields)
+      ) {
         displacedPlans.push(plan);
       }
     }
@@ -62,7 +66,10 @@ export function buildLogChange(
 }
 
 /** False once `plan` was skipped or displaced: its dinner has already left the cycle. */
-function isPlanUpheld(plan: PlanEntry, log: MealLog | undefined): boolean {
+function isPlanPendingOrFulfilled(
+  plan: PlanEntry,
+  log: MealLog | undefined,
+): boolean {
   return log ? isSameMeal(plan, log) : plan.status === 'planned';
 }
 
@@ -72,7 +79,11 @@ export function buildLogDeletion(
   log: MealLog,
   today: LocalDate,
 ): HouseholdChange | null {
-  if (!household.logs.some(storedLog => storedLog.id === log.id)) {
+  if (
+    !listRowsOnDate(household.logs, log.date).some(
+      storedLog => storedLog.id === log.id,
+    )
+  ) {
     return null;
   }
   const logs = { deleteIds: [log.id] };
@@ -90,7 +101,7 @@ export function buildLogDeletion(
     plans: { save: [{ ...plan, status: 'skipped' }] },
     cycleServed: removeFromCycle(
       household.cycleServed,
-      isPlanUpheld(plan, log) ? [plan] : [],
+      isPlanPendingOrFulfilled(plan, log) ? [plan] : [],
     ),
   };
 }

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from 'reselect';
 import { DAYS_PER_WEEK, getWeekday, listDates } from './dates';
 import { findDinnerById } from './dinnerLookup';
-import { sliceByDate } from './sortedRows';
+import { listRowsOnDate } from './sortedRows';
 import type {
   Dinner,
   Household,
@@ -29,7 +29,7 @@ export function findExactLog(
   household: Household,
   date: LocalDate,
 ): MealLog | undefined {
-  return sliceByDate(household.logs, date).find(log => !log.approximate);
+  return listRowsOnDate(household.logs, date).find(log => !log.approximate);
 }
 
 /** Returns the plan for `date`, whatever its status. */
@@ -37,7 +37,7 @@ export function findPlan(
   household: Household,
   date: LocalDate,
 ): PlanEntry | undefined {
-  return sliceByDate(household.plans, date)[0];
+  return listRowsOnDate(household.plans, date)[0];
 }
 
 /** Returns the plans with status `planned`, past or future, in date order. */
@@ -81,6 +81,23 @@ export function getNight(household: Household, date: LocalDate): Night {
   return plan?.status === 'planned' && meal
     ? { date, isBusy, state: 'planned', meal, plan }
     : { date, isBusy, state: 'open', meal: null };
+}
+
+function getSourceRow(night: Night): MealLog | PlanEntry | null {
+  if (night.state === 'open') {
+    return null;
+  }
+  return night.state === 'logged' ? night.log : night.plan;
+}
+
+/** True when both nights were derived from the same rows, so that a view of one is still current. */
+export function isSameNight(first: Night, second: Night): boolean {
+  return (
+    first.date === second.date &&
+    first.isBusy === second.isBusy &&
+    getSourceRow(first) === getSourceRow(second) &&
+    getDinner(first.meal) === getDinner(second.meal)
+  );
 }
 
 export function listNights(

@@ -41,14 +41,13 @@ export function findLowerBound<Row>(
   return low;
 }
 
-/** Returns the rows from `firstDate` to `lastDate` inclusive. `rows` is sorted by date. */
-export function sliceByDate<Row extends DatedRow>(
+/** `rows` is sorted by date. */
+export function listRowsOnDate<Row extends DatedRow>(
   rows: readonly Row[],
-  firstDate: LocalDate,
-  lastDate: LocalDate = firstDate,
+  date: LocalDate,
 ): Row[] {
   return rows.slice(
-    findLowerBound(rows, row => row.date < firstDate),
-    findLowerBound(rows, row => row.date <= lastDate),
+    findLowerBound(rows, row => row.date < date),
+    findLowerBound(rows, row => row.date <= date),
   );
 }

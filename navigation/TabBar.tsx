@@ -9,7 +9,7 @@ import Icon from '../components/Icon';
 import ThemedText from '../components/ThemedText';
 import Touchable from '../components/Touchable';
 import { useEdgeSpacing } from '../hooks/useLayoutMetrics';
-import { useTransitionStyle } from '../hooks/useMotion';
+import { useTransitionStyle } from '../hooks/useTransitionStyle';
 import { TAB_BAR_HEIGHT, shadows } from '../theme/layout';
 import type { TabRoutes } from './types';
 

@@ -3,6 +3,13 @@ import { DEEP_LINK_PATHS, DEEP_LINK_PREFIX } from '../domain/deepLinks';
 import type { DeepLinks } from '../services/types';
 import type { RootRoutes } from './types';
 
+/** Any other app can open a URL, so only the widgets' own paths are followed. */
+function isSupportedUrl(url: string): boolean {
+  return Object.values(DEEP_LINK_PATHS).some(
+    path => url === DEEP_LINK_PREFIX + path,
+  );
+}
+
 /** `onLinkOpened` runs before each link that arrives while the app is running. */
 export function createLinkingOptions(
   deepLinks: DeepLinks,
@@ -23,16 +30,14 @@ export function createLinkingOptions(
         Upgrade: DEEP_LINK_PATHS.upgrade,
       },
     },
-    // Any other app can open a URL, so only the widgets' own paths are followed.
-    filter: url =>
-      Object.values(DEEP_LINK_PATHS).some(
-        path => url === DEEP_LINK_PREFIX + path,
-      ),
+    filter: isSupportedUrl,
     getInitialURL: () => deepLinks.getInitialUrl(),
     subscribe: listener =>
       deepLinks.subscribe(url => {
-        onLinkOpened();
-        listener(url);
+        if (isSupportedUrl(url)) {
+          onLinkOpened();
+          listener(url);
+        }
       }),
   };
 }

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import Button from '../components/Button';
 import Section from '../components/Section';
@@ -20,6 +20,7 @@ import {
   updateDinner,
 } from '../store/dinnerThunks';
 import { selectDinners } from '../store/selectors';
+import { toastDismissed } from '../store/toastSlice';
 import ChoiceGroup from './editor/ChoiceGroup';
 import DinnerHistory from './editor/DinnerHistory';
 import DinnerOptions from './editor/DinnerOptions';
@@ -48,6 +49,11 @@ export default function DinnerEditorScreen({
   const [isNameErrorShown, setIsNameErrorShown] = useState(false);
   const nameRef = useRef<TextInput>(null);
   const notesRef = useRef<TextInput>(null);
+
+  // An earlier undo could change this dinner underneath the form.
+  useEffect(() => {
+    dispatch(toastDismissed());
+  }, [dispatch]);
 
   function saveDinner() {
     setIsNameErrorShown(nameError !== null);

@@ -1,10 +1,10 @@
-import ListCard from '../components/ListCard';
+import { useCallback, useDeferredValue } from 'react';
 import MonthCalendar from '../components/MonthCalendar';
-import NightRow from '../components/NightRow';
 import StackPage from '../components/StackPage';
 import ThemedText from '../components/ThemedText';
 import type { LocalDate } from '../domain/types';
 import { useOverlays } from '../hooks/useOverlays';
+import LoggedNightList from './history/LoggedNightList';
 import MonthCounts from './history/MonthCounts';
 import { useMonthHistory } from './history/useMonthHistory';
 import LogSheet from './sheets/LogSheet';
@@ -12,7 +12,12 @@ import LogSheet from './sheets/LogSheet';
 export default function HistoryScreen() {
   const { openSheet } = useOverlays();
   const { history, calendarProps } = useMonthHistory();
-  const openLogSheet = (date: LocalDate) => openSheet(<LogSheet date={date} />);
+  // The list starts below the fold, so it renders after the calendar has been drawn.
+  const listedNights = useDeferredValue(history.loggedNights, []);
+  const openLogSheet = useCallback(
+    (date: LocalDate) => openSheet(<LogSheet date={date} />),
+    [openSheet],
+  );
 
   return (
     <StackPage title="History">
@@ -23,16 +28,11 @@ export default function HistoryScreen() {
           Nothing logged this month. Tap a night to add what you had.
         </ThemedText>
       ) : (
-        <ListCard>
-          {history.loggedNights.map(night => (
-            <NightRow
-              key={night.date}
-              night={night}
-              isToday={night.date === calendarProps.today}
-              onPress={() => openLogSheet(night.date)}
-            />
-          ))}
-        </ListCard>
+        <LoggedNightList
+          nights={listedNights}
+          today={calendarProps.today}
+          onSelectDate={openLogSheet}
+        />
       )}
     </StackPage>
   );

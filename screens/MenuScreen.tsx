@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import ActionSheet from '../components/ActionSheet';
 import IconButton from '../components/IconButton';
@@ -34,6 +34,9 @@ export default function MenuScreen() {
   const bulkAddActions = useBulkAddActions();
   const menu = useAppSelector(selectMenu);
   const [query, setQuery] = useState('');
+  // Typing stays responsive while the list catches up.
+  const listQuery = useDeferredValue(query);
+  const clearQuery = useCallback(() => setQuery(''), []);
   const isMenuEmpty = menu.active.length + menu.archived.length === 0;
 
   // A search left over from before an erase would hide the empty state.
@@ -81,7 +84,7 @@ export default function MenuScreen() {
         />
         <SearchField query={query} onChangeQuery={setQuery} />
       </View>
-      <MenuList menu={menu} query={query} onClearQuery={() => setQuery('')} />
+      <MenuList menu={menu} query={listQuery} onClearQuery={clearQuery} />
     </KeyboardAvoidingView>
   );
 }

@@ -61,7 +61,7 @@ export default function WeekScreen({
       />
       <ListCard>
         {nights.map((night, index) => (
-          <WeekRow key={index} night={night} rowIndex={index} />
+          <WeekRow key={index} date={night.date} rowIndex={index} />
         ))}
       </ListCard>
       <DraftAction

@@ -47,7 +47,7 @@ function AndroidTimePicker(props: TimePickerProps) {
     <Pressable
       accessibilityRole="button"
       accessibilityLabel={`Time, ${formattedTime}`}
-      className="bg-surfaceMuted min-h-11 justify-center rounded-full px-4 active:opacity-70"
+      className="min-h-11 justify-center rounded-full bg-surfaceMuted px-4 active:opacity-70"
       onPress={openDialog}
     >
       <Text className="font-label text-label text-textPrimary">

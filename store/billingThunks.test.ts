@@ -119,3 +119,12 @@ test('an inactive refresh during the payment sheet does not discard the purchase
 
   expect(selectIsPro(store.getState())).toBe(true);
 });
+
+test('a purchase that cannot be saved is not reported as active', async () => {
+  const { store, database } = await launchStore();
+  database.execute('PRAGMA query_only = ON');
+
+  expect(await store.dispatch(purchasePro('app.dinnerwheel.pro.yearly'))).toBe(
+    'unsaved',
+  );
+});

@@ -3,7 +3,7 @@ import type { Billing, Entitlement } from '../services/types';
 import { commitChange } from './commitChange';
 import type { AppThunk } from './rootReducer';
 
-export type BillingOutcome = 'active' | 'inactive' | BillingFailure;
+export type BillingOutcome = 'active' | 'inactive' | 'unsaved' | BillingFailure;
 
 function saveEntitlement({
   active,
@@ -34,7 +34,9 @@ function requestEntitlement(
     if (proActive && isSuperseded) {
       return 'active';
     }
-    dispatch(saveEntitlement(entitlement));
+    if (!dispatch(saveEntitlement(entitlement))) {
+      return 'unsaved';
+    }
     return entitlement.active ? 'active' : 'inactive';
   };
 }

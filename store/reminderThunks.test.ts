@@ -1,6 +1,6 @@
 import { launchStore } from '../test/testStore';
 import { refreshDeviceState } from './lifecycleThunks';
-import { updateReminder } from './reminderThunks';
+import { syncReminder, updateReminder } from './reminderThunks';
 
 const REMINDER_ON = { settings: { reminderOn: true } };
 const TURNED_OFF_WITH_HINT = {
@@ -167,4 +167,18 @@ test('a notification whose id cannot be stored is cancelled', async () => {
   await update;
 
   expect(listScheduled(services)).toEqual([]);
+});
+
+test('rescheduling under the same id needs no database write', async () => {
+  const { store, services, database } = await launchStore();
+  const schedule = jest
+    .spyOn(services.reminders, 'schedule')
+    .mockResolvedValue('weekly-reminder');
+  await store.dispatch(updateReminder({ reminderOn: true }));
+  database.execute('PRAGMA query_only = ON');
+
+  await store.dispatch(syncReminder());
+
+  expect(schedule).toHaveBeenCalledTimes(2);
+  expect(store.getState().toast.content).toBeNull();
 });

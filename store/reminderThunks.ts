@@ -26,8 +26,15 @@ function cancelNotification(): AppThunk<Promise<boolean>> {
       );
       return false;
     }
-    return dispatch(commitChange({ settings: { notificationId: null } }));
+    return true;
   };
+}
+
+/** Writes only a changed id, so that rescheduling still works on a full disk. */
+function saveNotificationId(notificationId: string | null): AppThunk<boolean> {
+  return (dispatch, getState) =>
+    notificationId === getState().household.settings.notificationId ||
+    dispatch(commitChange({ settings: { notificationId } }));
 }
 
 /** Resolves to null when permission is denied or scheduling fails. */
@@ -52,15 +59,20 @@ function requestNotification(): AppThunk<Promise<string | null>> {
 export function syncReminder(): AppThunk<Promise<void>> {
   return (dispatch, getState, { reminders, reminderQueue }) =>
     reminderQueue.enqueue(async () => {
-      const isCancelled = await dispatch(cancelNotification());
-      if (!isCancelled || !getState().household.settings.reminderOn) {
+      if (!(await dispatch(cancelNotification()))) {
+        return;
+      }
+      if (!getState().household.settings.reminderOn) {
+        dispatch(saveNotificationId(null));
         return;
       }
       const notificationId = await dispatch(requestNotification());
       dispatch(reminderBlockedChanged(notificationId === null));
       if (notificationId === null) {
-        dispatch(commitChange({ settings: { reminderOn: false } }));
-      } else if (!dispatch(commitChange({ settings: { notificationId } }))) {
+        dispatch(
+          commitChange({ settings: { reminderOn: false, notificationId } }),
+        );
+      } else if (!dispatch(saveNotificationId(notificationId))) {
         // A notification whose id is not stored could never be cancelled.
         await Promise.allSettled([reminders.cancel(notificationId)]);
       }

@@ -28,7 +28,8 @@ export async function openBrowserDatabase(): Promise<DatabaseConnection> {
     execute(sql, parameters) {
       const rows = connection.execute(sql, parameters);
       if (sql === 'COMMIT') {
-        setTimeout(storeFile);
+        // After the next paint, because copying the file is not part of the app's work.
+        requestAnimationFrame(() => setTimeout(storeFile));
       }
       return rows;
     },

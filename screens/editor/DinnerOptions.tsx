@@ -2,11 +2,11 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import RadioSheet from '../../components/RadioSheet';
 import SwitchRow from '../../components/SwitchRow';
-import { WEEKDAYS_FROM_MONDAY, formatWeekday } from '../../domain/dates';
+import { WEEKDAYS_FROM_MONDAY } from '../../domain/dates';
 import { listUpcomingPlans } from '../../domain/dinnerChanges';
 import type { DinnerForm } from '../../domain/dinnerForm';
 import { findFixedDinner } from '../../domain/dinnerLookup';
-import { formatCount } from '../../domain/labels';
+import { formatCount, formatFixedNight } from '../../domain/labels';
 import { getLastHadLabel } from '../../domain/lastHad';
 import type { Dinner, Weekday } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -15,7 +15,7 @@ import { selectHousehold, selectToday } from '../../store/selectors';
 import LastHadSheet from '../sheets/LastHadSheet';
 
 function getFixedNightLabel(weekday: Weekday | null): string {
-  return weekday === null ? 'None' : `Every ${formatWeekday(weekday)}`;
+  return weekday === null ? 'None' : formatFixedNight(weekday);
 }
 
 interface DinnerOptionsProps {
@@ -37,7 +37,7 @@ export default function DinnerOptions({
     ? listUpcomingPlans(household, dinner, today).length
     : 0;
 
-  function describeTakeover(weekday: Weekday | null): string | undefined {
+  function describeReplacement(weekday: Weekday | null): string | undefined {
     const holder =
       weekday === null
         ? undefined
@@ -55,7 +55,7 @@ export default function DinnerOptions({
         options={[null, ...WEEKDAYS_FROM_MONDAY].map(weekday => ({
           value: weekday,
           label: getFixedNightLabel(weekday),
-          description: describeTakeover(weekday),
+          description: describeReplacement(weekday),
         }))}
         selectedValue={form.fixedWeekday}
         onSelect={fixedWeekday => onChange({ fixedWeekday })}
@@ -68,7 +68,7 @@ export default function DinnerOptions({
       <ListRow
         title="Fixed night"
         value={getFixedNightLabel(form.fixedWeekday)}
-        description={describeTakeover(form.fixedWeekday)}
+        description={describeReplacement(form.fixedWeekday)}
         onPress={openFixedNightSheet}
       />
       {dinner ? (

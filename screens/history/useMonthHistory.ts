@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getMonthStart } from '../../domain/dates';
 import { getMonthHistory } from '../../domain/history';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -9,7 +9,10 @@ export function useMonthHistory() {
   const household = useAppSelector(selectHousehold);
   const today = useAppSelector(selectToday);
   const [monthStart, setMonthStart] = useState(getMonthStart(today));
-  const history = getMonthHistory(household, monthStart);
+  const history = useMemo(
+    () => getMonthHistory(household, monthStart),
+    [household, monthStart],
+  );
   return {
     history,
     calendarProps: {

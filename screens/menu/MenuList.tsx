@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import AddFromSearch from '../../components/AddFromSearch';
 import Icon from '../../components/Icon';
@@ -29,7 +29,7 @@ interface MenuListProps {
   onClearQuery: () => void;
 }
 
-export default function MenuList({ menu, query, onClearQuery }: MenuListProps) {
+function MenuList({ menu, query, onClearQuery }: MenuListProps) {
   const dispatch = useAppDispatch();
   const spacing = useEdgeSpacing();
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
@@ -87,7 +87,8 @@ export default function MenuList({ menu, query, onClearQuery }: MenuListProps) {
       data={items}
       keyExtractor={item => (isEntry(item) ? item.dinner.id : item)}
       renderItem={renderItem}
-      initialNumToRender={9}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -107,3 +108,5 @@ export default function MenuList({ menu, query, onClearQuery }: MenuListProps) {
     />
   );
 }
+
+export default memo(MenuList);

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
+import { memo } from 'react';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
@@ -18,13 +19,15 @@ import {
 } from '../../store/selectors';
 import { useRestoreBackup } from './useRestoreBackup';
 
-export default function DataSection() {
+function DataSection() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { openDialog } = useOverlays();
   const restoreBackup = useRestoreBackup();
   const today = useAppSelector(selectToday);
-  const { lastExportDate } = useAppSelector(selectSettings);
+  const lastExportDate = useAppSelector(
+    state => selectSettings(state).lastExportDate,
+  );
   const runningTask = useAppSelector(selectRunningDataTask);
 
   function confirmErase() {
@@ -85,3 +88,5 @@ export default function DataSection() {
     </Section>
   );
 }
+
+export default memo(DataSection);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import BrandMark from '../../components/BrandMark';
 import Button from '../../components/Button';
@@ -13,7 +13,7 @@ import { selectIsPro } from '../../store/selectors';
 import { toastShown } from '../../store/toastSlice';
 import { BILLING_MESSAGES } from '../upgrade/billingMessages';
 
-export default function ProSection() {
+function ProSection() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isPro = useAppSelector(selectIsPro);
@@ -26,7 +26,13 @@ export default function ProSection() {
     setIsRestoring(false);
     if (outcome !== 'cancelled') {
       const { title: message, message: detail } = BILLING_MESSAGES[outcome];
-      dispatch(toastShown({ message, detail }));
+      dispatch(
+        toastShown({
+          message,
+          detail,
+          isError: outcome !== 'active' && outcome !== 'inactive',
+        }),
+      );
     }
   }
 
@@ -55,3 +61,5 @@ export default function ProSection() {
     </View>
   );
 }
+
+export default memo(ProSection);

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
+import { memo } from 'react';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
@@ -15,12 +16,17 @@ import { updateReminder } from '../../store/reminderThunks';
 import { selectSettings } from '../../store/selectors';
 import ReminderTimeSheet from './ReminderTimeSheet';
 
-export default function ReminderSection() {
+function ReminderSection() {
   const dispatch = useAppDispatch();
   const { openSheet } = useOverlays();
   const { clock } = useServices();
-  const { reminderOn, reminderWeekday, reminderTime } =
-    useAppSelector(selectSettings);
+  const reminderOn = useAppSelector(state => selectSettings(state).reminderOn);
+  const reminderWeekday = useAppSelector(
+    state => selectSettings(state).reminderWeekday,
+  );
+  const reminderTime = useAppSelector(
+    state => selectSettings(state).reminderTime,
+  );
   const isBlocked = useAppSelector(state => state.status.isReminderBlocked);
 
   return (
@@ -54,3 +60,5 @@ export default function ReminderSection() {
     </Section>
   );
 }
+
+export default memo(ReminderSection);

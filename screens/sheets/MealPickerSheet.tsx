@@ -1,9 +1,7 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { View, type ListRenderItemInfo } from 'react-native';
 import AddFromSearch from '../../components/AddFromSearch';
-import DinnerRow from '../../components/DinnerRow';
-import ListCell from '../../components/ListCell';
 import SearchField from '../../components/SearchField';
 import SheetFrame from '../../components/SheetFrame';
 import SheetHeader, {
@@ -24,6 +22,7 @@ import {
 import { GUTTER, TOAST_CLEARANCE } from '../../theme/layout';
 import ActionTiles, { type TileAction } from './ActionTiles';
 import { listPickerOptions, type PickerOption } from './pickerOptions';
+import PickerRow from './PickerRow';
 
 interface MealPickerSheetProps extends SheetHeaderProps {
   night: Night;
@@ -47,20 +46,25 @@ export default function MealPickerSheet({
 
   const options = listPickerOptions(household, menu.active, night, today);
   const entries = searchMenu(options, query);
+  // The sheet starts to open before its rows have been rendered.
+  const isListReady = useDeferredValue(true, false);
 
-  function chooseMeal(choice: MealChoice) {
-    closeSheet();
-    onChoose(choice);
-  }
+  const chooseMeal = useCallback(
+    (choice: MealChoice) => {
+      closeSheet();
+      onChoose(choice);
+    },
+    [closeSheet, onChoose],
+  );
 
   function renderEntry({ item, index }: ListRenderItemInfo<PickerOption>) {
     return (
-      <ListCell isFirst={index === 0} isLast={index === entries.length - 1}>
-        <DinnerRow
-          {...item}
-          onPress={() => chooseMeal({ kind: 'dinner', dinner: item.dinner })}
-        />
-      </ListCell>
+      <PickerRow
+        {...item}
+        isFirst={index === 0}
+        isLast={index === entries.length - 1}
+        onChoose={chooseMeal}
+      />
     );
   }
 
@@ -70,7 +74,7 @@ export default function MealPickerSheet({
         <SheetHeader {...headerProps} />
       </View>
       <BottomSheetFlatList
-        data={entries}
+        data={isListReady ? entries : []}
         keyExtractor={(entry: PickerOption) => entry.dinner.id}
         renderItem={renderEntry}
         initialNumToRender={6}

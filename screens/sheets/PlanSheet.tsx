@@ -1,9 +1,10 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Eraser from 'lucide-react-native/icons/eraser';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { DAYS_PER_WEEK, addDays } from '../../domain/dates';
 import { formatLongDate, getMealName } from '../../domain/labels';
+import type { MealChoice } from '../../domain/mealChoice';
 import { isPlannedDinner } from '../../domain/moving';
 import { getNight } from '../../domain/nights';
 import type { LocalDate } from '../../domain/types';
@@ -28,6 +29,11 @@ export default function PlanSheet({ date }: PlanSheetProps) {
   const night = getNight(useAppSelector(selectHousehold), date);
   const seenDinnerIds = useRef<readonly string[]>([]);
 
+  const planChoice = useCallback(
+    (choice: MealChoice) => dispatch(planMeal(date, choice)),
+    [date, dispatch],
+  );
+
   function showNewIdea() {
     const nextWeekStart = addDays(today, DAYS_PER_WEEK);
     const weekStart = date < nextWeekStart ? today : nextWeekStart;
@@ -46,7 +52,7 @@ export default function PlanSheet({ date }: PlanSheetProps) {
     },
     ...createNonDinnerActions(meal => {
       closeSheet();
-      dispatch(planMeal(date, meal));
+      planChoice(meal);
     }),
     {
       label: 'Clear',
@@ -68,7 +74,7 @@ export default function PlanSheet({ date }: PlanSheetProps) {
       subtitle={night.isBusy ? `Busy night · ${planText}` : planText}
       night={night}
       actions={actions}
-      onChoose={choice => dispatch(planMeal(date, choice))}
+      onChoose={planChoice}
     />
   );
 }

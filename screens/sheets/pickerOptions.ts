@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Zap from 'lucide-react-native/icons/zap';
 import type { BadgeProps } from '../../components/Badge';
 import { addDays } from '../../domain/dates';
-import { formatNightName } from '../../domain/labels';
+import { formatPlannedNight } from '../../domain/labels';
 import type { MenuEntry } from '../../domain/menu';
 import {
   findNextPlannedDate,
@@ -48,7 +48,7 @@ export function listPickerOptions(
       plannedElsewhere.push({
         ...entry,
         badge: {
-          label: `Planned ${formatNightName(plannedDate, today, 'ddd')}`,
+          label: formatPlannedNight(plannedDate, today),
         },
       });
     } else if (isPlanning && night.isBusy && entry.dinner.effort === 'quick') {

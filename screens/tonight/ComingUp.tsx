@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Card from '../../components/Card';
 import HeadingRow from '../../components/HeadingRow';
@@ -16,7 +17,7 @@ import { useOverlays } from '../../hooks/useOverlays';
 import { selectHousehold, selectToday } from '../../store/selectors';
 import NightSheet from '../sheets/NightSheet';
 
-export default function ComingUp() {
+function ComingUp() {
   const navigation = useNavigation();
   const { openSheet } = useOverlays();
   const household = useAppSelector(selectHousehold);
@@ -67,3 +68,5 @@ export default function ComingUp() {
     </View>
   );
 }
+
+export default memo(ComingUp);

@@ -4,11 +4,11 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
-import { formatWeekday } from '../../domain/dates';
 import {
   EFFORT_LABELS,
   FREQUENCY_LABELS,
-  formatNightName,
+  formatFixedNight,
+  formatPlannedNight,
 } from '../../domain/labels';
 import { findNextPlannedDate, getDinner } from '../../domain/nights';
 import type { Dinner } from '../../domain/types';
@@ -28,12 +28,12 @@ export default function DinnerBadges({ dinner, isCompact }: DinnerBadgesProps) {
       selectCatchUpNights(state).find(night => getDinner(night.meal) === dinner)
         ?.date,
   );
-  const rhythm =
+  const frequencyLabel =
     dinner.fixedWeekday === null
       ? FREQUENCY_LABELS[dinner.frequencyDays]
-      : `Every ${formatWeekday(dinner.fixedWeekday)}`;
+      : formatFixedNight(dinner.fixedWeekday);
 
-  // Another night's plan takes the rhythm's slot, so that the buttons below stay still between ideas.
+  // Another night's plan replaces the frequency, so that the buttons below stay still between ideas.
   return (
     <View
       className={clsx(
@@ -44,14 +44,14 @@ export default function DinnerBadges({ dinner, isCompact }: DinnerBadgesProps) {
       <Badge label={EFFORT_LABELS[dinner.effort]} icon={Timer} isOnTint />
       {plannedDate && (
         <Badge
-          label={`Planned ${formatNightName(plannedDate, today, 'ddd')}`}
+          label={formatPlannedNight(plannedDate, today)}
           tone="primary"
           icon={CalendarDays}
           isOnTint
         />
       )}
       {!plannedDate && !isCompact && (
-        <Badge label={rhythm} icon={Repeat} isOnTint />
+        <Badge label={frequencyLabel} icon={Repeat} isOnTint />
       )}
     </View>
   );

@@ -12,6 +12,10 @@ export const BILLING_MESSAGES: Record<
     title: 'Nothing to restore',
     message: 'This store account has no active Pro subscription.',
   },
+  unsaved: {
+    title: 'Couldn’t save the store’s answer',
+    message: 'Free some space on your phone, then tap Restore purchases.',
+  },
   pending: {
     title: 'Waiting for approval',
     message:

@@ -1,14 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Zap from 'lucide-react-native/icons/zap';
+import { memo } from 'react';
 import type { BadgeProps } from '../../components/Badge';
 import FadeIn from '../../components/FadeIn';
 import NightRow from '../../components/NightRow';
-import { formatDate } from '../../domain/dates';
+import { getWeekday } from '../../domain/dates';
 import { getDaysSince } from '../../domain/freshness';
-import { EFFORT_LABELS, formatDaysSince } from '../../domain/labels';
+import {
+  EFFORT_LABELS,
+  formatDaysSince,
+  formatFixedNight,
+} from '../../domain/labels';
 import {
   getDinner,
+  getNight,
+  isSameNight,
   hasEffortConflict,
   isFixedNight,
   type Night,
@@ -43,7 +50,7 @@ function describeDinner(
     return effort;
   }
   if (isFixedNight(night)) {
-    return `Every ${formatDate(night.date, 'dddd')}`;
+    return formatFixedNight(getWeekday(night.date));
   }
   return hasEffortConflict(night)
     ? 'Not a quick dinner'
@@ -51,14 +58,20 @@ function describeDinner(
 }
 
 interface WeekRowProps {
-  night: Night;
+  date: LocalDate;
   rowIndex: number;
 }
 
-export default function WeekRow({ night, rowIndex }: WeekRowProps) {
+function WeekRow({ date, rowIndex }: WeekRowProps) {
   const { openSheet } = useOverlays();
-  const logs = useAppSelector(selectLogs);
   const today = useAppSelector(selectToday);
+  const night = useAppSelector(
+    state => getNight(state.household, date),
+    isSameNight,
+  );
+  const description = useAppSelector(state =>
+    describeDinner(night, selectLogs(state), today),
+  );
   const isDrafted = night.state === 'planned' && night.plan.source === 'draft';
 
   return (
@@ -66,10 +79,12 @@ export default function WeekRow({ night, rowIndex }: WeekRowProps) {
       <NightRow
         night={night}
         isToday={night.date === today}
-        description={describeDinner(night, logs, today)}
+        description={description}
         badge={getBadge(night)}
         onPress={() => openSheet(<NightSheet date={night.date} />)}
       />
     </FadeIn>
   );
 }
+
+export default memo(WeekRow);

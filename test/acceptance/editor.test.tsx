@@ -225,3 +225,14 @@ describe('history', () => {
     expectText('Replace what you had?');
   });
 });
+
+test('opening the editor withdraws an undo that would change its dinner', async () => {
+  await renderApp();
+  await openEditor();
+  await enterText('Name', 'Chili');
+  await press('Save');
+
+  await openEditor('Chili');
+
+  expectNoText('Undo');
+});

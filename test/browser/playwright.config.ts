@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { execSync } from 'node:child_process';
+import { findChromium } from './findChromium';
 import { VIEWPORTS } from './viewports';
 
 const PORT = 5273;
@@ -22,7 +22,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: execSync('command -v chromium').toString().trim(),
+      executablePath: findChromium(),
       args: ['--disable-gpu', '--disable-quic'],
     },
   },

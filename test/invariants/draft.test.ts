@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { applyChange } from '../../domain/change';
-import { getWeekday } from '../../domain/dates';
+import { countDaysBetween, getWeekday } from '../../domain/dates';
 import { buildDraft } from '../../domain/draft';
 import { listNights } from '../../domain/nights';
 import { TODAY, buildWriteContext, getDate } from '../builders';
@@ -15,13 +15,21 @@ function runDraft(household, weekStart) {
     .map(night => night.date);
   const activeDinners = household.dinners.filter(dinner => !dinner.archived);
   const pool = activeDinners.filter(dinner => dinner.fixedWeekday === null);
+  const isPlannedWithinThreeDays = (dinner, date) =>
+    nightsBefore.some(
+      night =>
+        night.plan?.dinnerId === dinner.id &&
+        Math.abs(countDaysBetween(night.date, date)) <= 3,
+    );
   const nights = listNights(draftedHousehold, weekStart)
     .filter(night => openDates.includes(night.date))
     .map(night => ({
       ...night,
       dinner: night.meal?.dinner,
       fixedDinner: activeDinners.find(
-        dinner => dinner.fixedWeekday === getWeekday(night.date),
+        dinner =>
+          dinner.fixedWeekday === getWeekday(night.date) &&
+          !isPlannedWithinThreeDays(dinner, night.date),
       ),
     }));
   return {

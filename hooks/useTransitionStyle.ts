@@ -1,6 +1,5 @@
 import { useReducedMotion } from 'react-native-reanimated';
-
-const TRANSITION_DURATION_MS = 220;
+import { TRANSITION_DURATION_MS } from '../theme/layout';
 
 /** Returns the style that animates changes of `property`, or none under Reduce Motion. */
 export function useTransitionStyle<Property extends string>(
