@@ -40,6 +40,16 @@ export const listActiveDinners = weakMapMemoize(
     sortByName(dinners).filter(dinner => !dinner.archived),
 );
 
+/** Returns the non-archived quick dinners in name order. */
+export const listQuickDinners = weakMapMemoize(
+  (dinners: readonly Dinner[]): readonly Dinner[] =>
+    listActiveDinners(dinners).filter(dinner => dinner.effort === 'quick'),
+);
+
+const listFixedDinners = weakMapMemoize((dinners: readonly Dinner[]) =>
+  listActiveDinners(dinners).filter(dinner => dinner.fixedWeekday !== null),
+);
+
 /** Returns the archived dinners in name order. */
 export function listArchivedDinners(dinners: readonly Dinner[]): Dinner[] {
   return sortByName(dinners).filter(dinner => dinner.archived);
@@ -64,7 +74,7 @@ export function findFixedDinner(
   dinners: readonly Dinner[],
   weekday: Weekday,
 ): Dinner | undefined {
-  return dinners.find(
-    dinner => dinner.fixedWeekday === weekday && !dinner.archived,
+  return listFixedDinners(dinners).find(
+    dinner => dinner.fixedWeekday === weekday,
   );
 }

@@ -37,11 +37,9 @@ function reserveQuickDinners(
   candidates: readonly Dinner[],
   laterNights: readonly Night[],
 ): readonly Dinner[] {
-  const quickCount = candidates.filter(
-    dinner => dinner.effort === 'quick',
-  ).length;
   const busyCount = laterNights.filter(night => night.isBusy).length;
-  return quickCount > busyCount
+  return busyCount === 0 ||
+    candidates.filter(dinner => dinner.effort === 'quick').length > busyCount
     ? candidates
     : applyPreference(candidates, dinner => dinner.effort !== 'quick');
 }

@@ -100,12 +100,12 @@ export function pickDinner(
   const getGap = (dinner: Dinner) => getGapDays(state, dinner, dayNumber);
 
   let dinners = applyPreference(candidates, dinner => getGap(dinner) > 1);
-  const lowestUseCount = dinners.reduce(
-    (lowest, dinner) => Math.min(lowest, getUseCount(state, dinner)),
-    Infinity,
+  const useCounts = dinners.map(dinner => getUseCount(state, dinner));
+  const lowestUseCount = useCounts.reduce((lowest, count) =>
+    count < lowest ? count : lowest,
   );
   dinners = dinners.filter(
-    dinner => getUseCount(state, dinner) === lowestUseCount,
+    (_dinner, index) => useCounts[index] === lowestUseCount,
   );
 
   if (state.mode === 'favourites') {

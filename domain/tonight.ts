@@ -1,5 +1,9 @@
 import { getWeekday } from './dates';
-import { findFixedDinner, listActiveDinners } from './dinnerLookup';
+import {
+  findFixedDinner,
+  listActiveDinners,
+  listQuickDinners,
+} from './dinnerLookup';
 import { createDaysSinceLookup } from './freshness';
 import { getDinner, getNight, type Night } from './nights';
 import { rankDinners } from './ranking';
@@ -25,9 +29,7 @@ export function getTonight(
   }
 
   const activeDinners = listActiveDinners(household.dinners);
-  const quickDinners = activeDinners.filter(
-    dinner => dinner.effort === 'quick',
-  );
+  const quickDinners = listQuickDinners(household.dinners);
   const rankedDinners = rank(
     night.isBusy && quickDinners.length > 0 ? quickDinners : activeDinners,
     household.settings.rotationMode,

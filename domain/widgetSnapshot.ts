@@ -2,10 +2,10 @@ import { DAYS_PER_WEEK, formatDate, listDates } from './dates';
 import { getDinnerSymbol } from './dinnerSymbol';
 import { NEVER, getDaysSince } from './freshness';
 import { formatDaysSince, getMealName, getMealSummary } from './labels';
-import { getDinner } from './nights';
+import { getDinner, getNight } from './nights';
 import { rankTopDinner } from './ranking';
 import { getTonight } from './tonight';
-import type { Household, LocalDate, RecordedMeal } from './types';
+import type { Household, LocalDate, Meal, RecordedMeal } from './types';
 
 /** What the Tonight and lock-screen widgets draw. */
 export interface WidgetDisplay {
@@ -62,12 +62,18 @@ function getEmptyDisplay(household: Household): WidgetDisplay {
   return { state: 'empty', symbol: '', title, detail: '' };
 }
 
+function findSuggestion(household: Household, date: LocalDate): Meal | null {
+  return getTonight(household, date, rankTopDinner).candidates[0] ?? null;
+}
+
 function buildWidgetNight(household: Household, date: LocalDate): WidgetNight {
-  const { night, candidates } = getTonight(household, date, rankTopDinner);
+  const night = getNight(household, date);
   const summary = getMealSummary(night.meal);
   // With an empty menu Tonight shows the first-run screen, whatever the night holds.
   const meal =
-    household.dinners.length > 0 ? (night.meal ?? candidates[0] ?? null) : null;
+    household.dinners.length > 0
+      ? (night.meal ?? findSuggestion(household, date))
+      : null;
   const dinner = getDinner(meal);
   const daysSince = dinner ? getDaysSince(household.logs, dinner, date) : NEVER;
   return {
