@@ -42,7 +42,7 @@ export default function NameField({
         <TextField
           inputRef={inputRef}
           accessibilityLabel="Name"
-          placeholder="Dinner name"
+          placeholder="Name this dinner…"
           autoFocus={isNewDinner && name === ''}
           returnKeyType="done"
           value={name}

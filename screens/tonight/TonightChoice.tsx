@@ -12,6 +12,7 @@ import MessagePanel from '../../components/MessagePanel';
 import Notice from '../../components/Notice';
 import type { Tonight } from '../../domain/tonight';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useIsNarrow } from '../../hooks/useLayoutMetrics';
 import { useLogMeal } from '../../hooks/useLogMeal';
 import { useOverlays } from '../../hooks/useOverlays';
 import { planMeal } from '../../store/planThunks';
@@ -41,6 +42,7 @@ export default function TonightChoice({
   const { night, candidates, hasNoQuickDinners } = tonight;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const logMeal = useLogMeal();
   const { openSheet } = useOverlays();
   const { candidate, showNextCandidate, showFirstCandidate } =
@@ -120,7 +122,7 @@ export default function TonightChoice({
               <Button
                 label="Another idea"
                 variant="secondary"
-                icon={RefreshCw}
+                icon={isNarrow ? undefined : RefreshCw}
                 onPress={showAnotherIdea}
                 className="grow"
               />
@@ -128,7 +130,7 @@ export default function TonightChoice({
             <Button
               label="Out / leftovers"
               variant="secondary"
-              icon={MEAL_ICONS.out}
+              icon={isNarrow ? undefined : MEAL_ICONS.out}
               onPress={() =>
                 openSheet(<OutOrLeftoversSheet date={night.date} />)
               }

@@ -20,7 +20,7 @@ export const STOREFRONT = Platform.select({
     subscriptionsUrl:
       'https://play.google.com/store/account/subscriptions?package=app.dinnerwheel',
     lockScreenRequirement:
-      'The lock-screen widget works only on phones that support one.',
+      'Not every Android phone supports lock-screen widgets.',
     widgetSteps: [
       'Touch and hold your home screen, then tap Widgets.',
       'Find Dinnerwheel and drag This Week into place.',
