@@ -1,6 +1,6 @@
 import { TODAY, buildLog, buildPlan, getDate } from '../builders';
-import { renderApp } from '../renderApp';
-import { buildMenuRows, buildPlans } from '../rotationBuilders';
+import { OPEN_WEEK, renderWeek } from '../renderWeek';
+import { buildPlans } from '../rotationBuilders';
 import {
   expectText,
   getControl,
@@ -8,16 +8,7 @@ import {
   listDinnerLabels,
   listLabels,
 } from '../screenQueries';
-import { openTab, press } from '../userEvents';
-
-const MENU = buildMenuRows({ Chili: 20, Soup: 10, Tacos: 3 });
-const OPEN_WEEK = 'Open, Open, Open, Open, Open, Open, Open';
-
-async function renderWeek(options = {}) {
-  const environment = await renderApp({ ...MENU, ...options });
-  await openTab('Week');
-  return environment;
-}
+import { press } from '../userEvents';
 
 describe('the night picker', () => {
   test.each([

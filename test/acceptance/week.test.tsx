@@ -1,6 +1,6 @@
 import { TODAY, buildDinner, buildLog, buildPlan, getDate } from '../builders';
-import { renderApp } from '../renderApp';
-import { buildMenuRows, buildPlans } from '../rotationBuilders';
+import { MENU, OPEN_WEEK, renderWeek } from '../renderWeek';
+import { buildPlans } from '../rotationBuilders';
 import {
   expectSelectedTab,
   expectText,
@@ -8,16 +8,7 @@ import {
   getWeekText,
   listLabels,
 } from '../screenQueries';
-import { openTab, press } from '../userEvents';
-
-const MENU = buildMenuRows({ Chili: 20, Soup: 10, Tacos: 3 });
-const OPEN_WEEK = 'Open, Open, Open, Open, Open, Open, Open';
-
-async function renderWeek(options = {}) {
-  const environment = await renderApp({ ...MENU, ...options });
-  await openTab('Week');
-  return environment;
-}
+import { press } from '../userEvents';
 
 test('seven rows from today show what was had, what is planned and what is busy', async () => {
   await renderWeek({
